@@ -1,0 +1,35 @@
+import { randomUUID } from 'expo-crypto';
+
+import { billing } from './billing';
+import { databases } from './database/databases';
+import { documentPicker } from './files/documentPicker';
+import { openFileStore } from './files/fileStore';
+import { haptics } from './haptics';
+import { camera } from './images/camera';
+import { imagePicker } from './images/imagePicker';
+import { createNetwork } from './network';
+import { Scanner } from './Scanner';
+import { sharing } from './sharing';
+import { SignaturePad } from './SignaturePad';
+import { tokenStore } from './tokenStore';
+import type { Adapters } from './types';
+
+export function createPhoneAdapters(apiUrl: string): Adapters {
+  return {
+    apiUrl,
+    billing,
+    camera,
+    clock: { now: () => Date.now() },
+    databases,
+    documentPicker,
+    generateId: randomUUID,
+    haptics,
+    imagePicker,
+    network: createNetwork(),
+    openFileStore,
+    Scanner,
+    sharing,
+    SignaturePad,
+    tokenStore,
+  };
+}
