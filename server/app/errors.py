@@ -1,0 +1,53 @@
+"""The error catalogue. The app translates `ErrorCode`; messages are for developers."""
+
+from enum import StrEnum
+from typing import Any
+
+
+class ErrorCode(StrEnum):
+    INVALID_INPUT = "invalid_input"
+    UNAUTHENTICATED = "unauthenticated"
+    FORBIDDEN = "forbidden"
+    NOT_FOUND = "not_found"
+    TOO_LARGE = "too_large"
+    RATE_LIMITED = "rate_limited"
+    SERVICE_UNAVAILABLE = "service_unavailable"
+    TRIAL_EXPIRED = "trial_expired"
+    MEDIA_INVALID = "media_invalid"
+    MEDIA_MISSING = "media_missing"
+    EARLIER_CHANGE_DEFERRED = "earlier_change_deferred"
+    INSPECTION_COMPLETED = "inspection_completed"
+    INSPECTION_DISCARDED = "inspection_discarded"
+    TASK_STATUS_CHANGED = "task_status_changed"
+
+
+STATUS_BY_CODE = {
+    ErrorCode.INVALID_INPUT: 422,
+    ErrorCode.UNAUTHENTICATED: 401,
+    ErrorCode.FORBIDDEN: 403,
+    ErrorCode.NOT_FOUND: 404,
+    ErrorCode.TOO_LARGE: 413,
+    ErrorCode.RATE_LIMITED: 429,
+    ErrorCode.SERVICE_UNAVAILABLE: 503,
+    ErrorCode.TRIAL_EXPIRED: 402,
+    ErrorCode.MEDIA_INVALID: 422,
+    ErrorCode.MEDIA_MISSING: 409,
+    ErrorCode.EARLIER_CHANGE_DEFERRED: 409,
+    ErrorCode.INSPECTION_COMPLETED: 409,
+    ErrorCode.INSPECTION_DISCARDED: 409,
+    ErrorCode.TASK_STATUS_CHANGED: 409,
+}
+
+
+class ApiError(Exception):
+    """A refusal. `details` are optional fields of `ErrorBody` or `ChangeResult`."""
+
+    def __init__(self, code: ErrorCode, message: str, **details: Any) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.details = details
+
+
+class UpstreamError(Exception):
+    """The SMTP server or the object store failed. The operation can be retried."""

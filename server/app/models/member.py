@@ -1,0 +1,26 @@
+from datetime import datetime
+
+from sqlmodel import Field
+
+from app.models.base import SyncedRecord, create_enum_field, create_pull_index
+from app.models.enums import Locale, Role
+
+
+class Member(SyncedRecord, table=True):
+    __table_args__ = (create_pull_index("member"),)
+
+    role: Role = create_enum_field(Role)
+    name: str
+    locale: Locale = create_enum_field(Locale)
+    email: str | None = Field(default=None, unique=True)
+    active: bool = True
+    morning_email_enabled: bool = True
+    pin_hash: str | None = None
+    link_token_hash: str | None = Field(default=None, unique=True)
+    failed_pin_count: int = 0
+    locked_until: datetime | None = None
+    pin_reset_required: bool = False
+    # Incrementing it invalidates the member's session tokens.
+    token_version: int = 0
+    # Incrementing it makes the member's phones reload their synced rows.
+    access_version: int = 0

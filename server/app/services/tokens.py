@@ -1,0 +1,44 @@
+"""Session tokens."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+import jwt
+
+from app.errors import ApiError, ErrorCode
+from app.models.member import Member
+from app.settings import Settings
+
+ALGORITHM = "HS256"
+AUDIENCE = "session"
+
+
+@dataclass(frozen=True)
+class SessionClaims:
+    member_id: UUID
+    company_id: UUID
+    token_version: int
+
+
+def create_session_token(settings: Settings, member: Member) -> str:
+    """The token has no expiry, since phones stay offline for weeks.
+
+    Every request checks it against the member row, so deactivation or a new `token_version` ends it.
+    """
+    payload = {
+        "aud": AUDIENCE,
+        "sub": str(member.id),
+        "company": str(member.company_id),
+        "version": member.token_version,
+    }
+    return jwt.encode(payload, settings.secret_key.get_secret_value(), ALGORITHM)
+
+
+def decode_session_token(settings: Settings, token: str) -> SessionClaims:
+    try:
+        payload = jwt.decode(
+            token, settings.secret_key.get_secret_value(), [ALGORITHM], audience=AUDIENCE
+        )
+    except jwt.InvalidTokenError as error:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "the session token is invalid") from error
+    return SessionClaims(UUID(payload["sub"]), UUID(payload["company"]), payload["version"])
