@@ -42,7 +42,6 @@ export function SignaturePad(props: SignaturePadProps) {
         webviewContainerStyle={styles.webView}
         // On Android this keeps an enclosing ScrollView from intercepting the stroke.
         nestedScrollEnabled
-        onBegin={() => onDrawingChange(true)}
         onEnd={finishStroke}
         onOK={onChange}
         onClear={() => onChange(null)}
