@@ -1,0 +1,105 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing, useAppTheme } from '../theme';
+import { Column } from './layout';
+import { Text } from './Text';
+import { useBackButton } from './useBackButton';
+import { useConfirmDiscard } from './useLeaveGuard';
+
+const FADE_DURATION_MS = 150;
+/** Keeps a strip of the backdrop visible above the tallest sheet. */
+const BACKDROP_MINIMUM_HEIGHT = 48;
+
+export const IsInSheetContext = createContext(false);
+
+export interface SheetProps {
+  title: string;
+  /** Shown above the title. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Turns off swipe-to-close, and makes the backdrop and Android Back ask before closing. */
+  hasUnsavedChanges?: boolean;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** A bottom sheet that is open for as long as it is mounted; `onClose` has to unmount it. */
+export function Sheet(props: SheetProps): ReactElement {
+  const { title, hasUnsavedChanges = false, onClose } = props;
+  const { t } = useTranslation('common');
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const confirmDiscard = useConfirmDiscard();
+  const topInset = insets.top + BACKDROP_MINIMUM_HEIGHT;
+
+  async function requestClose(): Promise<void> {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  }
+
+  useBackButton(requestClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        aria-modal
+        onAccessibilityEscape={requestClose}
+        entering={FadeIn.duration(FADE_DURATION_MS)}
+        exiting={FadeOut.duration(FADE_DURATION_MS)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable
+          role="button"
+          aria-label={t('close')}
+          onPress={requestClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        />
+        <BottomSheet
+          // The default would merge all controls into one screen reader element on iOS.
+          accessible={false}
+          accessibilityRole="none"
+          enablePanDownToClose={!hasUnsavedChanges}
+          keyboardBlurBehavior="restore"
+          maxDynamicContentSize={height - topInset}
+          topInset={topInset}
+          onClose={onClose}
+          backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radius.sheet }}
+          handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <Column style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+              {props.header}
+              <Text variant="section" role="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IsInSheetContext value>{props.children}</IsInSheetContext>
+              {props.footer ? <View style={styles.footer}>{props.footer}</View> : null}
+            </Column>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
+  );
+}
+
+/** Lets list rows, which have their own padding, span the width of a `Sheet`. */
+export function SheetRows({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.rows}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  handle: { width: 40 },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  title: { fontSize: 20, lineHeight: 26 },
+  footer: { gap: spacing.sm, paddingTop: spacing.xs },
+  rows: { marginHorizontal: -spacing.lg },
+});

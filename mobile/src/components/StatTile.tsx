@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing, type Tone } from '../theme';
+import { Card } from './Card';
+import { Text } from './Text';
+import type { PressHandler } from './useExclusivePress';
+
+interface StatTileProps {
+  value: number | string;
+  label: string;
+  tone?: Tone;
+  onPress?: PressHandler;
+}
+
+export function StatTile({ value, label, tone = 'neutral', onPress }: StatTileProps): ReactElement {
+  return (
+    <Card
+      padded={false}
+      onPress={onPress}
+      accessibilityLabel={`${value} ${label}`}
+      style={styles.tile}
+    >
+      <Text
+        variant="title"
+        color={tone === 'neutral' ? 'text' : tone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {value}
+      </Text>
+      <Text variant="secondary" maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Widths follow the labels, so that long German words do not break.
+  tile: { alignSelf: 'stretch', flexGrow: 1, flexShrink: 1, minWidth: '28%', padding: spacing.md },
+});

@@ -1,0 +1,66 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { spacing, typography, useAppTheme } from '../theme';
+import { Field, useInputBoxStyle, type FieldProps } from './Field';
+import { IsInSheetContext } from './Sheet';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, hideLabel, hint, error, leading, trailing, ...inputProps } = props;
+  const { colors, dark } = useAppTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useInputBoxStyle({ hasError: Boolean(error), isFocused });
+  // A sheet moves above the keyboard only for its own input component.
+  const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  return (
+    <Field label={label} hideLabel={hideLabel} hint={hint} error={error}>
+      <View style={boxStyle}>
+        {leading}
+        <Input
+          aria-label={label}
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textSecondary}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            props.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            props.onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            props.multiline && styles.multiline,
+            { color: colors.text },
+            props.style,
+          ]}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    alignSelf: 'stretch',
+    flex: 1,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    minWidth: 0,
+    // The surrounding box shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+  },
+  multiline: { maxHeight: 180, minHeight: 88, textAlignVertical: 'top' },
+});

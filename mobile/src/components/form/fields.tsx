@@ -1,0 +1,57 @@
+import { useStore, type StandardSchemaV1Issue } from '@tanstack/react-form';
+import type { ReactElement } from 'react';
+
+import { Button, type ButtonProps } from '../Button';
+import { SelectField, type SelectFieldProps } from '../SelectField';
+import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
+import { TextField, type TextFieldProps } from '../TextField';
+import { useFieldContext, useFormContext } from './contexts';
+
+function useFieldError(): string | undefined {
+  const field = useFieldContext();
+  const error: StandardSchemaV1Issue | string | undefined = useStore(
+    field.store,
+    (state) => state.meta.errors[0],
+  );
+  return typeof error === 'string' ? error : error?.message;
+}
+
+export function FormTextField(props: Omit<TextFieldProps, 'value'>): ReactElement {
+  const field = useFieldContext<string>();
+  const error = useFieldError();
+  return (
+    <TextField
+      {...props}
+      value={field.state.value}
+      error={error ?? props.error}
+      onBlur={field.handleBlur}
+      onChangeText={(text) => {
+        field.handleChange(text);
+        props.onChangeText?.(text);
+      }}
+    />
+  );
+}
+
+export function FormSelectField<Value>(
+  props: Omit<SelectFieldProps<Value>, 'value' | 'onChange'>,
+): ReactElement {
+  const field = useFieldContext<Value>();
+  const error = useFieldError();
+  return (
+    <SelectField {...props} value={field.state.value} error={error} onChange={field.handleChange} />
+  );
+}
+
+export function FormSwitchRow(
+  props: Omit<SwitchRowProps, 'value' | 'onValueChange'>,
+): ReactElement {
+  const field = useFieldContext<boolean>();
+  return <SwitchRow {...props} value={field.state.value} onValueChange={field.handleChange} />;
+}
+
+export function SubmitButton(props: Omit<ButtonProps, 'onPress'>): ReactElement {
+  const form = useFormContext();
+  const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
+  return <Button {...props} loading={isSubmitting} onPress={() => form.handleSubmit()} />;
+}
