@@ -23,9 +23,31 @@ def upgrade() -> None:
         sa.Column("trial_ends_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("activated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("holiday_region", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("last_holiday_year", sa.Integer(), nullable=True),
         sa.Column("logo_key", sa.Uuid(), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_company")),
+    )
+    op.create_table(
+        "login_code",
+        sa.Column("email_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash"),
+    )
+    op.create_table(
+        "pending_deletion",
+        sa.Column("object_prefix", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("object_prefix", name=op.f("pk_pending_deletion")),
+    )
+    op.create_table(
+        "rate_counter",
+        sa.Column("subject_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("event_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("subject_hash"),
     )
     op.create_table(
         "checklist_template",
@@ -69,6 +91,7 @@ def upgrade() -> None:
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("from_region", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id"], ["company.id"], name=op.f("fk_holiday_company_id"), ondelete="CASCADE"
         ),
@@ -139,10 +162,17 @@ def upgrade() -> None:
             ["company_id"], ["company.id"], name=op.f("fk_member_company_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_member")),
-        sa.UniqueConstraint("email", name=op.f("uq_member_email")),
         sa.UniqueConstraint("link_token_hash", name=op.f("uq_member_link_token_hash")),
     )
+    op.create_index(op.f("ix_member_email"), "member", ["email"], unique=False)
     op.create_index("ix_member_pull", "member", ["company_id", "revision", "id"], unique=False)
+    op.create_index(
+        "uq_member_active_email",
+        "member",
+        ["email"],
+        unique=True,
+        postgresql_where=sa.text("active"),
+    )
     op.create_table(
         "tombstone",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -157,6 +187,36 @@ def upgrade() -> None:
     )
     op.create_index(
         "ix_tombstone_pull", "tombstone", ["company_id", "revision", "id"], unique=False
+    )
+    op.create_table(
+        "morning_email",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_morning_email_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["member.id"],
+            name=op.f("fk_morning_email_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_morning_email")),
+        sa.UniqueConstraint("day", "member_id", name=op.f("uq_morning_email_day_member_id")),
+    )
+    op.create_index(
+        "ix_morning_email_due",
+        "morning_email",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
     )
     op.create_table(
         "processed_change",
@@ -266,6 +326,7 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
+        sa.Column("version_id", sa.Uuid(), nullable=True),
         sa.Column("pdf_key", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("viewer_token", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("sent_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
@@ -441,6 +502,42 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "report_version",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("snapshot", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("image_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("unresolved_task_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_report_version_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["monthly_report.id"],
+            name=op.f("fk_report_version_report_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_version")),
+    )
+    op.create_index(
+        "ix_report_version_due",
+        "report_version",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_report_version_report_id"), "report_version", ["report_id"], unique=False
+    )
+    op.create_table(
         "rating",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -474,6 +571,39 @@ def upgrade() -> None:
         ),
     )
     op.create_index("ix_rating_pull", "rating", ["company_id", "revision", "id"], unique=False)
+    op.create_table(
+        "report_delivery",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("version_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("sent_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_report_delivery_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["version_id"],
+            ["report_version.id"],
+            name=op.f("fk_report_delivery_version_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_delivery")),
+    )
+    op.create_index(
+        "ix_report_delivery_due",
+        "report_delivery",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_report_delivery_version_id"), "report_delivery", ["version_id"], unique=False
+    )
     op.create_table(
         "task",
         sa.Column("id", sa.Uuid(), nullable=False),
