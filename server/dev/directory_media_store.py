@@ -10,6 +10,7 @@ from fastapi.responses import FileResponse
 
 from app.clock import get_system_time
 from app.errors import UpstreamError
+from app.services.tokens import get_signing_key
 from app.settings import Settings
 
 
@@ -17,7 +18,7 @@ class DirectoryMediaStore:
     def __init__(self, directory: Path, settings: Settings) -> None:
         self._directory = directory
         self._public_url = settings.public_url
-        self._secret = settings.secret_key.get_secret_value()
+        self._signing_key = get_signing_key(settings)
 
     def put_object(self, object_key: str, content: bytes, content_type: str) -> None:
         path = self._directory / object_key
@@ -40,7 +41,7 @@ class DirectoryMediaStore:
 
     def create_signed_url(self, object_key: str, lifetime: timedelta) -> str:
         claims = {"key": object_key, "exp": get_system_time() + lifetime}
-        return f"{self._public_url}/dev/objects/{jwt.encode(claims, self._secret, 'HS256')}"
+        return f"{self._public_url}/dev/objects/{jwt.encode(claims, self._signing_key)}"
 
     def create_router(self) -> APIRouter:
         router = APIRouter(include_in_schema=False)
@@ -48,7 +49,7 @@ class DirectoryMediaStore:
         @router.get("/dev/objects/{token}")
         def get_object(token: str) -> FileResponse:
             try:
-                object_key = jwt.decode(token, self._secret, ["HS256"])["key"]
+                object_key = jwt.decode(token, self._signing_key)["key"]
             except (jwt.InvalidTokenError, KeyError) as error:
                 raise HTTPException(403, "the URL is invalid or has expired") from error
             path = self._directory / object_key

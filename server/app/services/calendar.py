@@ -5,7 +5,7 @@ from datetime import date, datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlmodel import Session, select
+from sqlmodel import Session, col, select
 
 from app.models.company import Holiday
 
@@ -48,4 +48,4 @@ def compute_due_date(completed_at: datetime, holidays: Container[date]) -> date:
 
 
 def load_holiday_dates(session: Session, company_id: UUID) -> set[date]:
-    return set(session.exec(select(Holiday.date).where(Holiday.company_id == company_id)))
+    return set(session.exec(select(col(Holiday.date)).where(Holiday.company_id == company_id)))

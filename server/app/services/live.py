@@ -65,12 +65,12 @@ class RevisionListener:
             await connection.execute(f"LISTEN {NOTIFY_CHANNEL}")
             # Notifications sent while this process was not listening are lost.
             for company_id in self._subscriptions:
-                self._dispatch(company_id, None)
+                self.notify_subscribers(company_id, None)
             async for notification in connection.notifies():
                 payload = json.loads(notification.payload)
-                self._dispatch(payload["companyId"], payload["memberIds"])
+                self.notify_subscribers(payload["companyId"], payload["memberIds"])
 
-    def _dispatch(self, company_id: str, member_ids: list[str] | None) -> None:
+    def notify_subscribers(self, company_id: str, member_ids: list[str] | None) -> None:
         for subscription in self._subscriptions.get(company_id, ()):
             member = subscription.member
             if member_ids is None or member.role is Role.ADMIN or str(member.id) in member_ids:

@@ -37,8 +37,8 @@ class Phone:
         data = {"key": key or str(uuid4()), "kind": kind}
         return self.request("POST", "/media", data=data, files={"file": ("image", content)})
 
-    def upload(self, kind="photo", content=None):
-        return self.post_media(content or create_image_bytes(), kind).json()["key"]
+    def upload(self, kind="photo", content=None, key=None):
+        return self.post_media(content or create_image_bytes(), kind, key).json()["key"]
 
     def push(self, *changes):
         return self.post("/sync", {"changes": changes}).raise_for_status().json()["results"]

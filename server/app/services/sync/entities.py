@@ -61,4 +61,5 @@ def select_task_events() -> Label[Any]:
     ]
     event = func.json_build_object(*names_and_values)
     events = func.json_agg(aggregate_order_by(event, col(TaskEvent.sequence_number)), type_=JSON)
-    return select(events).where(col(TaskEvent.task_id) == Task.id).label("events")
+    statement = select(events).where(col(TaskEvent.task_id) == Task.id).correlate(Task)
+    return statement.label("events")

@@ -1,0 +1,111 @@
+"""The rows that one push works on, loaded with a fixed number of queries."""
+
+from collections.abc import Iterable, Sequence
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Uuid, and_, any_, literal, or_
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlmodel import col, select
+
+from app.models.enums import InspectionStatus
+from app.models.inspection import Inspection, InspectionAlias
+from app.models.property import Area, Property
+from app.schemas.changes import CompleteInspection, InspectionChange, StartInspection
+from app.services import access
+from app.services.context import Context
+from app.services.sync.rating_buffer import RatingBuffer
+
+
+def filter_any(column: Any, ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like IN, but with one array parameter, so the statement is compiled and planned once."""
+    return col(column) == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+class Batch:
+    def __init__(self, context: Context) -> None:
+        self.context = context
+        self.rating_buffer = RatingBuffer(context)
+        # The members, besides administrators, whom the applied changes concern.
+        self.audience = {context.member.id}
+        self._aliases: dict[UUID, UUID] = {}
+        self._inspections: dict[UUID, Inspection] = {}
+        self._areas: dict[UUID, Area] = {}
+        self._properties: dict[UUID, Property] = {}
+
+    def load_inspections(self, changes: Sequence[InspectionChange]) -> None:
+        """Rows of other companies are loaded too, so that their ids are refused, not reused."""
+        session = self.context.session
+        inspection_ids = {change.inspection_id for change in changes}
+        area_ids = {
+            c.area_id for c in changes if isinstance(c, StartInspection | CompleteInspection)
+        }
+        aliases = select(InspectionAlias.id, InspectionAlias.inspection_id).where(
+            filter_any(InspectionAlias.id, inspection_ids)
+        )
+        self._aliases = dict(session.exec(aliases).all())
+        is_named = filter_any(Inspection.id, inspection_ids.union(self._aliases.values()))
+        is_joinable = and_(
+            filter_any(Inspection.area_id, area_ids),
+            col(Inspection.status) == InspectionStatus.IN_PROGRESS,
+        )
+        inspections = session.exec(select(Inspection).where(or_(is_named, is_joinable)))
+        self._inspections = {inspection.id: inspection for inspection in inspections}
+        area_ids.update(inspection.area_id for inspection in self._inspections.values())
+        areas = (
+            select(Area, Property)
+            .join(Property)
+            .where(filter_any(Area.id, area_ids), Area.company_id == self.context.company.id)
+        )
+        for area, property_ in session.exec(areas):
+            if access.can_manage_property(self.context.member, property_):
+                self._areas[area.id] = area
+                self._properties[property_.id] = property_
+                self.audience.update(property_.site_manager_ids)
+
+    def clamp_time(self, instant: datetime) -> datetime:
+        """A wrong phone clock can neither win later conflicts nor predate the company."""
+        return min(max(instant, self.context.company.created_at), self.context.now)
+
+    def get_area(self, area_id: UUID) -> Area:
+        if area_id not in self._areas:
+            raise access.create_not_found_error(Area, area_id)
+        return self._areas[area_id]
+
+    def get_property(self, area: Area) -> Property:
+        return self._properties[area.property_id]
+
+    def find_inspection(self, inspection_id: UUID) -> Inspection | None:
+        """Resolve an id or alias. None means that the inspection was discarded or never started."""
+        inspection = self._inspections.get(self._aliases.get(inspection_id, inspection_id))
+        if inspection is not None and inspection.area_id not in self._areas:
+            raise access.create_not_found_error(Inspection, inspection_id)
+        return inspection
+
+    def find_inspection_in_progress(self, area_id: UUID) -> Inspection | None:
+        for inspection in self._inspections.values():
+            if inspection.area_id == area_id and inspection.status is InspectionStatus.IN_PROGRESS:
+                return inspection
+        return None
+
+    def is_alias(self, inspection_id: UUID) -> bool:
+        return inspection_id in self._aliases
+
+    def add_alias(self, alias_id: UUID, inspection: Inspection) -> None:
+        self._aliases[alias_id] = inspection.id
+        self.context.session.add(
+            InspectionAlias(
+                id=alias_id, company_id=inspection.company_id, inspection_id=inspection.id
+            )
+        )
+
+    def add_inspection(self, inspection: Inspection) -> None:
+        self._inspections[inspection.id] = inspection
+        self.context.session.add(inspection)
+
+    def delete_inspection(self, inspection: Inspection) -> None:
+        del self._inspections[inspection.id]
+        self.context.session.delete(inspection)
+        # Frees the area's in-progress slot before a later change inserts into it.
+        self.context.session.flush()
