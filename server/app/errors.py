@@ -19,6 +19,17 @@ class ErrorCode(StrEnum):
     INSPECTION_COMPLETED = "inspection_completed"
     INSPECTION_DISCARDED = "inspection_discarded"
     TASK_STATUS_CHANGED = "task_status_changed"
+    CODE_INVALID = "code_invalid"
+    CODE_EXPIRED = "code_expired"
+    LINK_INVALID = "link_invalid"
+    PIN_INVALID = "pin_invalid"
+    ACCOUNT_LOCKED = "account_locked"
+    PIN_RESET_REQUIRED = "pin_reset_required"
+    EMAIL_TAKEN = "email_taken"
+    LAST_ADMIN = "last_admin"
+    DUPLICATE = "duplicate"
+    LIMIT_EXCEEDED = "limit_exceeded"
+    CONFIRMATION_MISMATCH = "confirmation_mismatch"
 
 
 STATUS_BY_CODE = {
@@ -36,6 +47,17 @@ STATUS_BY_CODE = {
     ErrorCode.INSPECTION_COMPLETED: 409,
     ErrorCode.INSPECTION_DISCARDED: 409,
     ErrorCode.TASK_STATUS_CHANGED: 409,
+    ErrorCode.CODE_INVALID: 400,
+    ErrorCode.CODE_EXPIRED: 410,
+    ErrorCode.LINK_INVALID: 404,
+    ErrorCode.PIN_INVALID: 400,
+    ErrorCode.ACCOUNT_LOCKED: 423,
+    ErrorCode.PIN_RESET_REQUIRED: 423,
+    ErrorCode.EMAIL_TAKEN: 409,
+    ErrorCode.LAST_ADMIN: 409,
+    ErrorCode.DUPLICATE: 409,
+    ErrorCode.LIMIT_EXCEEDED: 409,
+    ErrorCode.CONFIRMATION_MISMATCH: 422,
 }
 
 

@@ -1,5 +1,5 @@
 """Importing this package registers every table with `SQLModel.metadata`."""
 
-from app.models import company, inspection, media, member, property, report, sync, task
+from app.models import auth, company, inspection, media, member, property, report, sync, task
 
-__all__ = ["company", "inspection", "media", "member", "property", "report", "sync", "task"]
+__all__ = ["auth", "company", "inspection", "media", "member", "property", "report", "sync", "task"]

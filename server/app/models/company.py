@@ -16,6 +16,8 @@ class Company(SQLModel, table=True):
     trial_ends_at: dt.datetime
     activated_at: dt.datetime | None = None
     holiday_region: str | None = None
+    # The last year whose public holidays were added. No year is added twice.
+    last_holiday_year: int | None = None
     logo_key: UUID | None = None
     revision: int = Field(default=0, sa_type=BigInteger)
 
@@ -30,3 +32,14 @@ class Holiday(SyncedRecord, table=True):
 
     date: dt.date
     name: str | None = None
+    # Added from the company's holiday region, and removed when the region changes.
+    from_region: bool = False
+
+
+class PendingDeletion(SQLModel, table=True):
+    """Objects to erase from the media store. The row remains until that has succeeded."""
+
+    __tablename__ = "pending_deletion"
+
+    object_prefix: str = Field(primary_key=True)
+    created_at: dt.datetime

@@ -1,8 +1,15 @@
 """The base model and the field types that state the API's input limits."""
 
-from typing import Annotated
+from typing import Annotated, Any, ClassVar
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict, StringConstraints
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    EmailStr,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
 
 MAX_NAME_LENGTH = 120
@@ -20,6 +27,19 @@ class ApiModel(BaseModel):
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )
+
+
+class PatchModel(ApiModel):
+    """A partial update. Null clears a field in `nullable_fields` and is ignored elsewhere."""
+
+    nullable_fields: ClassVar[frozenset[str]] = frozenset()
+
+    def get_changes(self) -> dict[str, Any]:
+        return {
+            name: value
+            for name, value in self.model_dump(exclude_unset=True, by_alias=False).items()
+            if value is not None or name in self.nullable_fields
+        }
 
 
 def remove_unstorable_characters(value: object) -> object:
@@ -47,3 +67,5 @@ Note = Annotated[
     Storable,
 ]
 Month = Annotated[str, StringConstraints(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$")]
+EmailAddress = Annotated[EmailStr, AfterValidator(str.lower), Storable]
+Pin = Annotated[str, StringConstraints(pattern=r"^[0-9]{4,6}$")]

@@ -1,3 +1,17 @@
 from fastapi import APIRouter
 
+from app.api.administration import (
+    auth,
+    checklists,
+    company,
+    export,
+    holidays,
+    profile,
+    properties,
+    team,
+    templates,
+)
+
 router = APIRouter()
+for module in (auth, profile, company, export, team, properties, checklists, templates, holidays):
+    router.include_router(module.router)
