@@ -1,0 +1,29 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from app.models.enums import InspectionStatus, TaskStatus
+from app.models.inspection import Inspection
+from app.models.task import Task
+from app.services.calendar import get_berlin_date
+from dev.demo import seed_demo_company
+
+
+@pytest.mark.parametrize(
+    "now",
+    [
+        pytest.param(datetime(2027, 1, 13, 9, 0, tzinfo=UTC), id="Wednesday morning"),
+        pytest.param(datetime(2027, 2, 28, 23, 10, tzinfo=UTC), id="first minutes of a month"),
+    ],
+)
+def test_the_demo_has_work_in_every_state(resources, factory, clock, now):
+    clock.now = now
+
+    seed_demo_company(resources)
+
+    tasks = factory.load_all(Task)
+    open_tasks = [task for task in tasks if task.status is TaskStatus.OPEN]
+    assert {task.status for task in tasks} == set(TaskStatus)
+    assert any(task.due_date < get_berlin_date(now) for task in open_tasks)
+    assert any(task.foreman_id is None for task in open_tasks)
+    assert len(factory.load_all(Inspection, Inspection.status == InspectionStatus.IN_PROGRESS)) == 1
