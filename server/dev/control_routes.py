@@ -11,6 +11,7 @@ from sqlmodel import SQLModel
 
 from app.api.dependencies import ResourcesDep
 from app.clock import get_system_time
+from dev import demo
 from dev.smtp_sink import get_body
 
 
@@ -45,7 +46,7 @@ def create_control_router(clock: AdjustableClock, messages: list[EmailMessage]) 
         clock.offset = timedelta()
         messages.clear()
         with resources.engine.begin() as connection:
-            for table in SQLModel.metadata.tables.values():
+            for table in reversed(SQLModel.metadata.sorted_tables):
                 connection.execute(table.delete())
 
     @router.get("/clock")
@@ -59,5 +60,15 @@ def create_control_router(clock: AdjustableClock, messages: list[EmailMessage]) 
     @router.get("/messages")
     def list_messages() -> list[dict[str, object]]:
         return [serialize_message(message) for message in messages]
+
+    @router.post("/demo")
+    def seed_demo(resources: ResourcesDep) -> dict[str, str]:
+        demo.seed_demo_company(resources)
+        return {
+            "adminEmail": demo.DEMO_ADMIN_EMAIL,
+            "siteManagerEmail": demo.DEMO_SITE_MANAGER_EMAIL,
+            "foremanLinkToken": demo.DEMO_FOREMAN_LINK_TOKEN,
+            "foremanPin": demo.DEMO_FOREMAN_PIN,
+        }
 
     return router
