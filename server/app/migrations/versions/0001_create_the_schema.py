@@ -419,13 +419,6 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
-            ["inspector_id"],
-            ["member.id"],
-            name=op.f("fk_inspection_inspector_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
             ["property_id"],
             ["property.id"],
             name=op.f("fk_inspection_property_id"),
@@ -436,9 +429,6 @@ def upgrade() -> None:
     )
     op.create_index(
         "ix_inspection_area_history", "inspection", ["area_id", "completed_at"], unique=False
-    )
-    op.create_index(
-        op.f("ix_inspection_inspector_id"), "inspection", ["inspector_id"], unique=False
     )
     op.create_index(
         "ix_inspection_property_history",
