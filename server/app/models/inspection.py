@@ -34,7 +34,8 @@ class Inspection(SyncedRecord, table=True):
     property_id: UUID = create_reference_field("property", index=False)
     area_id: UUID = create_reference_field("area", index=False)
     area_name: str
-    inspector_id: UUID = create_reference_field("member")
+    # No foreign key: the inspection outlives the account of its inspector.
+    inspector_id: UUID
     inspector_name: str
     status: InspectionStatus = create_enum_field(InspectionStatus)
     # Items are {"pointId": str, "label": str}, in display order.

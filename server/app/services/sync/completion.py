@@ -124,7 +124,7 @@ def carry_over_ratings(
     """Keep ratings that the signer never saw, in a new inspection of the area."""
     session = batch.context.session
     first = min(ratings, key=lambda rating: rating["rated_at"])
-    inspector = session.get_one(Member, first["rated_by_id"])
+    inspector = session.get(Member, first["rated_by_id"]) or batch.context.member
     inspection = build_inspection(uuid4(), area, inspector, first["rated_at"])
     inspection.checklist = checklist
     batch.add_inspection(inspection)

@@ -114,7 +114,7 @@ def discard_inspection(batch: Batch, change: DiscardInspection) -> None:
             remaining.append(rating)
     if remaining:
         latest = max(remaining, key=lambda rating: rating.rated_at)
-        inspector = session.get_one(Member, latest.rated_by_id)
+        inspector = session.get(Member, latest.rated_by_id) or member
         inspection.inspector_id, inspection.inspector_name = inspector.id, inspector.name
     else:
         batch.delete_inspection(inspection)
