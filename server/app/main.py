@@ -2,6 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from app.adapters.mailer import Mailer
@@ -42,6 +43,8 @@ def create_app(
     )
     app.state.resources = Resources(settings, engine, mailer, media_store, clock)
     app.state.revision_listener = revision_listener
+    # Level 1 keeps most of the saving at a fraction of the CPU time of higher levels.
+    app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
