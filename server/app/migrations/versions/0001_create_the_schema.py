@@ -38,9 +38,11 @@ def upgrade() -> None:
     )
     op.create_table(
         "pending_deletion",
+        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("object_prefix", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("media_key", sa.Uuid(), nullable=True),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.PrimaryKeyConstraint("object_prefix", name=op.f("pk_pending_deletion")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_deletion")),
     )
     op.create_table(
         "rate_counter",
@@ -570,6 +572,7 @@ def upgrade() -> None:
         sa.Column("version_id", sa.Uuid(), nullable=False),
         sa.Column("recipient_id", sa.Uuid(), nullable=False),
         sa.Column("sent_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("has_failed", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id"],
             ["company.id"],
