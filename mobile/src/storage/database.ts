@@ -27,6 +27,7 @@ const WRITTEN_TABLE_PATTERN = /(?:INTO|UPDATE|DELETE FROM)\s+(\w+)/;
 export class Database {
   private readonly mutex = new Mutex();
   private readonly listeners = new Set<ChangeListener>();
+  private closing: Promise<void> | null = null;
 
   private constructor(private readonly connection: SqlDatabase) {}
 
@@ -63,8 +64,10 @@ export class Database {
     return () => void this.listeners.delete(listener);
   }
 
+  /** Waits for the reads and writes that are already queued. Closing twice is harmless. */
   close(): Promise<void> {
-    return this.mutex.runExclusive(() => this.connection.closeAsync());
+    this.closing ??= this.mutex.runExclusive(() => this.connection.closeAsync());
+    return this.closing;
   }
 
   private createReader(onStatement?: (sql: string) => void): Reader {

@@ -1,5 +1,6 @@
 /** Unfinished input that survives a restart. Media whose key occurs in a draft is never evicted. */
 import type { Reader, Transaction } from './database';
+import { IN_JSON_ARRAY } from './rows';
 
 export function getDefectDraftKey(pointId: string): string {
   return `defect:${pointId}`;
@@ -32,6 +33,6 @@ export async function saveDraft(
   ]);
 }
 
-export async function deleteDraft(transaction: Transaction, key: string): Promise<void> {
-  await transaction.run('DELETE FROM drafts WHERE key = ?', [key]);
+export async function deleteDraft(transaction: Transaction, ...keys: string[]): Promise<void> {
+  await transaction.run(`DELETE FROM drafts WHERE key ${IN_JSON_ARRAY}`, [JSON.stringify(keys)]);
 }

@@ -29,7 +29,7 @@ const STRUCTURE_TABLES = `
   CREATE INDEX reportsByProperty ON reports (propertyId, month);
 `;
 
-// Each table has a backup table with the same columns. See overlay.ts.
+// Each table has a backup table with the same columns. See overlay/backup.ts.
 const WORK_TABLES = `
   CREATE TABLE inspections (
     id TEXT PRIMARY KEY, propertyId TEXT, areaId TEXT, areaName TEXT, inspectorId TEXT,

@@ -1,0 +1,5 @@
+export type SyncRoutes = {
+  SyncStatus: undefined;
+};
+
+export const syncScreens = {};

@@ -1,0 +1,80 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ApiClient } from '../api/client';
+import type { LocalStore } from '../storage/localStore';
+import type { MediaRecord } from '../storage/media';
+import { getSyncState } from '../storage/syncState';
+import { pullRows } from './pull';
+import { pushBatch } from './push';
+import { listQueues } from './queues';
+import { SyncPass } from './syncPass';
+import type { TaskNotice } from './taskNotices';
+import { uploadImages } from './upload';
+
+export interface SyncState {
+  /** The device is connected, and the last request got an answer. */
+  isOnline: boolean;
+  isSyncing: boolean;
+  /** Null until the first pull has finished. */
+  lastSyncedAt: string | null;
+  /** Why the last attempt failed, or null. */
+  error: unknown;
+  upload: { subjectId: string; fraction: number } | null;
+  /** What the latest pull that brought news found. */
+  notices: TaskNotice[];
+}
+
+/** Talks to the server when told to. `SyncScheduler` decides when. */
+export class Synchronizer {
+  readonly state: StoreApi<SyncState>;
+  // Uploads run outside this mutex, so a slow one does not delay a pull.
+  private readonly exchangeMutex = new Mutex();
+
+  constructor(
+    private readonly store: LocalStore,
+    private readonly client: ApiClient,
+    lastSyncedAt: string | null,
+  ) {
+    this.state = createStore<SyncState>(() => ({
+      isOnline: true,
+      isSyncing: false,
+      lastSyncedAt,
+      error: null,
+      upload: null,
+      notices: [],
+    }));
+  }
+
+  /** Uploads, pushes and pulls. Rejects when another pass is needed. Passes must not overlap. */
+  runPass(): Promise<void> {
+    const { store, client } = this;
+    return new SyncPass({
+      listQueues: () => store.database.read(listQueues),
+      upload: (subjectId, uploads) => this.upload(subjectId, uploads),
+      push: (changes) => this.exchangeMutex.runExclusive(() => pushBatch(store, client, changes)),
+      pull: () => this.pull(),
+    }).run();
+  }
+
+  /** Skips the request when the phone has already reached `revision`. */
+  pull(revision = Infinity): Promise<void> {
+    const { database } = this.store;
+    return this.exchangeMutex.runExclusive(async () => {
+      if (((await database.read(getSyncState)).revision ?? -1) >= revision) return;
+      const notices = await pullRows(this.store, this.client);
+      const { lastSyncedAt } = await database.read(getSyncState);
+      this.state.setState({ lastSyncedAt, ...(notices.length > 0 && { notices }) });
+    });
+  }
+
+  private async upload(subjectId: string, uploads: MediaRecord[]): Promise<void> {
+    try {
+      await uploadImages(this.store, this.client, uploads, (fraction) =>
+        this.state.setState({ upload: { subjectId, fraction } }),
+      );
+    } finally {
+      this.state.setState({ upload: null });
+    }
+  }
+}
