@@ -19,6 +19,7 @@ class ErrorCode(StrEnum):
     INSPECTION_COMPLETED = "inspection_completed"
     INSPECTION_DISCARDED = "inspection_discarded"
     TASK_STATUS_CHANGED = "task_status_changed"
+    REPORT_NOT_READY = "report_not_ready"
     CODE_INVALID = "code_invalid"
     CODE_EXPIRED = "code_expired"
     LINK_INVALID = "link_invalid"
@@ -47,6 +48,7 @@ STATUS_BY_CODE = {
     ErrorCode.INSPECTION_COMPLETED: 409,
     ErrorCode.INSPECTION_DISCARDED: 409,
     ErrorCode.TASK_STATUS_CHANGED: 409,
+    ErrorCode.REPORT_NOT_READY: 409,
     ErrorCode.CODE_INVALID: 400,
     ErrorCode.CODE_EXPIRED: 410,
     ErrorCode.LINK_INVALID: 404,

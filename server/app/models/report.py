@@ -80,6 +80,7 @@ class ReportDelivery(QueuedJob, table=True):
     # Not a foreign key: the recipient can be removed while a retry is due.
     recipient_id: UUID
     sent_at: datetime | None = None
+    has_failed: bool = False
 
 
 class MorningEmail(QueuedJob, table=True):

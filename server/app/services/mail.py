@@ -9,18 +9,13 @@ from email.utils import format_datetime, make_msgid, parseaddr
 from app.models.enums import Locale
 from app.resources import Resources
 from app.services.templating import render_template
+from app.services.translation import Figure
 
 
 @dataclass(frozen=True)
 class MailLink:
     label: str
     url: str
-
-
-@dataclass(frozen=True)
-class MailFigure:
-    value: str
-    label: str
 
 
 @dataclass(frozen=True)
@@ -55,7 +50,7 @@ class MailContent:
     heading: str
     paragraphs: Sequence[str] = ()
     code: str | None = None
-    figures: Sequence[MailFigure] = ()
+    figures: Sequence[Figure] = ()
     sections: Sequence[MailSection] = ()
     button: MailLink | None = None
     footnotes: Sequence[str] = ()

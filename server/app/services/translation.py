@@ -20,6 +20,14 @@ TEXTS_DIRECTORY = Path(__file__).parents[1] / "texts"
 NO_VALUE = "—"
 
 
+@dataclass(frozen=True)
+class Figure:
+    """A formatted number with its translated label."""
+
+    value: str
+    label: str
+
+
 @cache
 def load_texts(locale: Locale) -> dict[str, str]:
     return {

@@ -1,0 +1,100 @@
+"""Shapes that the PDF and the viewer page both draw."""
+
+import math
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import groupby
+
+from app.schemas.report_data import ReportData, ReportImage
+
+Point = tuple[float, float]
+
+# Fractions of the photo's long edge, as in the app's photo editor.
+MARK_STROKE_WIDTH = 0.012
+MARK_OUTLINE_WIDTH = 1.6 * MARK_STROKE_WIDTH
+ARROW_HEAD_LENGTH = 0.06
+ARROW_HEAD_ANGLE = math.radians(28)
+ELLIPSE_SEGMENT_COUNT = 48
+# In percentage points. A smaller range would make small changes look dramatic.
+MIN_TREND_RANGE = 15
+
+
+def fit_image(image: ReportImage, max_width: float, max_height: float) -> tuple[float, float]:
+    """The largest width and height within the limits that keep the aspect ratio."""
+    scale = min(max_width / image.width, max_height / image.height)
+    return image.width * scale, image.height * scale
+
+
+def trace_marks(image: ReportImage, width: float, height: float) -> list[list[Point]]:
+    """The image's marks as polylines, for the image shown at `width` x `height`."""
+    polylines = []
+    for mark in image.marks:
+        points = [(point.x * width, point.y * height) for point in mark.points]
+        if mark.kind == "arrow":
+            polylines += trace_arrow(points[0], points[-1], max(width, height))
+        elif mark.kind == "circle":
+            polylines.append(trace_ellipse(points[0], points[-1]))
+        else:
+            polylines.append(points)
+    return polylines
+
+
+def trace_arrow(tail: Point, tip: Point, long_edge: float) -> list[list[Point]]:
+    length = min(long_edge * ARROW_HEAD_LENGTH, math.dist(tail, tip) / 2)
+    direction = math.atan2(tail[1] - tip[1], tail[0] - tip[0])
+    left, right = (
+        (tip[0] + length * math.cos(angle), tip[1] + length * math.sin(angle))
+        for angle in (direction - ARROW_HEAD_ANGLE, direction + ARROW_HEAD_ANGLE)
+    )
+    return [[tail, tip], [left, tip, right]]
+
+
+def trace_ellipse(corner: Point, opposite: Point) -> list[Point]:
+    radius_x, radius_y = (opposite[0] - corner[0]) / 2, (opposite[1] - corner[1]) / 2
+    angles = (
+        math.tau * index / ELLIPSE_SEGMENT_COUNT for index in range(ELLIPSE_SEGMENT_COUNT + 1)
+    )
+    return [
+        (corner[0] + radius_x * (1 + math.cos(angle)), corner[1] + radius_y * (1 + math.sin(angle)))
+        for angle in angles
+    ]
+
+
+@dataclass(frozen=True)
+class TrendMarker:
+    month: str
+    rate: float | None
+    x: float
+    y: float
+
+
+@dataclass(frozen=True)
+class TrendPlot:
+    # A month without a rate lies at the bottom.
+    markers: Sequence[TrendMarker]
+    # The line is interrupted at a month without a rate.
+    polylines: Sequence[Sequence[Point]]
+    target_y: float | None
+
+
+def plot_trend(data: ReportData, width: float, height: float) -> TrendPlot:
+    rates = [point.rate for point in data.trend] + [data.target_rate]
+    known_rates = [rate for rate in rates if rate is not None] or [100]
+    highest = max(known_rates)
+    rate_range = max(highest - min(known_rates), MIN_TREND_RANGE)
+
+    def get_y(rate: float | None) -> float:
+        return height if rate is None else (highest - rate) / rate_range * height
+
+    step = width / len(data.trend)
+    markers = [
+        TrendMarker(point.month, point.rate, (index + 0.5) * step, get_y(point.rate))
+        for index, point in enumerate(data.trend)
+    ]
+    polylines = [
+        [(marker.x, marker.y) for marker in run]
+        for has_rate, run in groupby(markers, lambda marker: marker.rate is not None)
+        if has_rate
+    ]
+    target_y = None if data.target_rate is None else get_y(data.target_rate)
+    return TrendPlot(markers, polylines, target_y)
