@@ -26,7 +26,7 @@ function selectData<Data>(result: LiveResult<Data>): Data {
 /** Before the first pull the tables are empty, which must not show as an empty company. */
 async function waitForFirstPull({ state, scheduler }: SyncEngine): Promise<void> {
   if (state.getState().lastSyncedAt) return;
-  await scheduler.pullNow(0);
+  await scheduler.joinPass();
   if (!state.getState().lastSyncedAt) throw state.getState().error;
 }
 

@@ -54,6 +54,11 @@ export class SyncScheduler {
     return this.nextPass;
   }
 
+  /** Resolves after the running pass, or after a new one if none is running. */
+  joinPass(): Promise<void> {
+    return this.runningPass ?? this.syncNow();
+  }
+
   /** Does not wait for uploads. With `revision`, pulls only if the phone has not reached it. */
   async pullNow(revision?: number): Promise<void> {
     if (this.isStopped) return;

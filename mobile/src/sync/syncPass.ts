@@ -1,4 +1,4 @@
-import { ApiError, hasErrorCode } from '../api/errors';
+import { ApiError } from '../api/errors';
 import type { Change } from '../api/types';
 import type { MediaRecord } from '../storage/media';
 import { splitIntoBatches } from './batches';
@@ -51,7 +51,7 @@ export class SyncPass {
     try {
       await this.pushInOrder(groups.flat());
     } catch (error) {
-      if (!(error instanceof ApiError) || hasErrorCode(error, 'rate_limited')) throw error;
+      if (!(error instanceof ApiError) || error.code === 'rate_limited') throw error;
       this.errors.push(error);
       // One change that the server fails on must not keep the others from being stored.
       if (error.status !== 500 || groups.length === 1) return;
