@@ -8,6 +8,7 @@ from sqlalchemy import any_, literal, or_
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 
+from app.adapters.media_store import MediaStore
 from app.errors import ApiError, ErrorCode
 from app.models.enums import MediaKind, Rendition, Role
 from app.models.media import Media
@@ -16,7 +17,7 @@ from app.resources import Resources
 from app.schemas.media import SignedUrl
 from app.services import access
 from app.services.context import Caller, Context
-from app.services.images import encode_renditions, get_image_format
+from app.services.images import EncodedImage, encode_renditions, get_image_format
 
 SIGNED_URL_LIFETIME = timedelta(minutes=10)
 
@@ -33,6 +34,12 @@ def get_object_key(media: Media, rendition: Rendition) -> str:
 def sign_object_url(resources: Resources, object_key: str) -> SignedUrl:
     url = resources.media_store.create_signed_url(object_key, SIGNED_URL_LIFETIME)
     return SignedUrl(url=url, expires_at=resources.clock() + SIGNED_URL_LIFETIME)
+
+
+def put_renditions(media_store: MediaStore, media: Media, image: EncodedImage) -> None:
+    content_type = f"image/{get_image_format(media.kind)}"
+    for rendition, content in image.renditions.items():
+        media_store.put_object(get_object_key(media, rendition), content, content_type)
 
 
 def store_upload(caller: Caller, key: UUID, kind: MediaKind, file: BinaryIO) -> None:
@@ -56,10 +63,7 @@ def store_upload(caller: Caller, key: UUID, kind: MediaKind, file: BinaryIO) -> 
         height=image.height,
         created_at=context.now,
     )
-    for rendition, content in image.renditions.items():
-        caller.resources.media_store.put_object(
-            get_object_key(media, rendition), content, f"image/{get_image_format(kind)}"
-        )
+    put_renditions(caller.resources.media_store, media, image)
     with caller.begin_read() as context:
         context.session.exec(insert(Media).values(media.model_dump()).on_conflict_do_nothing())
 
