@@ -1,15 +1,9 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import { radius, spacing, useAppTheme } from '../theme';
 import { Button } from './Button';
 import { Column } from './layout';
@@ -92,9 +86,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
 /** Returns a function that shows a dialog and resolves to whether the user confirmed. */
 export function useConfirm(): Confirm {
-  const confirm = useContext(ConfirmContext);
-  if (!confirm) throw new Error('useConfirm requires a ConfirmProvider ancestor');
-  return confirm;
+  return useRequiredContext(ConfirmContext, 'ConfirmProvider');
 }
 
 const styles = StyleSheet.create({

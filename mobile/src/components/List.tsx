@@ -11,10 +11,16 @@ export const IsInListContext = createContext(false);
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   ref?: Ref<FlashListRef<Item>>;
   onRefresh?: PressHandler;
+  /** Drops the top padding, which a leading `SectionHeader` brings itself. */
+  startsWithHeading?: boolean;
 }
 
 /** The virtualized body of a `Screen`. */
-export function List<Item>({ onRefresh, ...props }: ListProps<Item>): ReactElement {
+export function List<Item>({
+  onRefresh,
+  startsWithHeading,
+  ...props
+}: ListProps<Item>): ReactElement {
   const { bottomInset } = useContext(ScreenLayoutContext);
   const refreshControl = useRefreshControl(onRefresh);
   return (
@@ -28,7 +34,7 @@ export function List<Item>({ onRefresh, ...props }: ListProps<Item>): ReactEleme
         contentContainerStyle={{
           paddingBottom: spacing.lg + bottomInset,
           paddingHorizontal: spacing.lg,
-          paddingTop: spacing.lg,
+          paddingTop: startsWithHeading ? 0 : spacing.lg,
         }}
         {...props}
       />

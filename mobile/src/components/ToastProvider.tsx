@@ -1,16 +1,10 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Portal, ThemeProvider } from 'react-native-paper';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import { darkTheme, radius, spacing, touchTarget, useAppTheme, type Tone } from '../theme';
 import { Button, type Action } from './Button';
 import { toneIcons } from './Banner';
@@ -92,9 +86,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
 /** Returns a function that shows a short notice, replacing the previous one. */
 export function useToast(): ShowToast {
-  const showToast = useContext(ToastContext);
-  if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
-  return showToast;
+  return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
 const styles = StyleSheet.create({

@@ -15,6 +15,8 @@ export interface OnlineMutation<Input> {
   /** Resolves to whether the request succeeded. Never rejects. */
   run: (input: Input) => Promise<boolean>;
   isPending: boolean;
+  /** The input of the running request. */
+  pendingInput: Input | undefined;
   error: Error | null;
   errorMessage: string | undefined;
 }
@@ -27,8 +29,7 @@ export function useOnlineMutation<Input = void, Result = unknown>(
   const syncNow = useSyncNow();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  const { mutateAsync, isPending, error } = useMutation({
-    networkMode: 'always',
+  const { mutateAsync, isPending, variables, error } = useMutation({
     mutationFn: sendRequest,
     onSuccess: async (result, input) => {
       await syncNow();
@@ -45,6 +46,7 @@ export function useOnlineMutation<Input = void, Result = unknown>(
         () => false,
       ),
     isPending,
+    pendingInput: isPending ? variables : undefined,
     error,
     errorMessage: error ? getErrorMessage(error) : undefined,
   };

@@ -18,6 +18,8 @@ export interface Formatters {
   dayMonth: DateFormatter;
   /** 9 Dec 2026 */
   date: DateFormatter;
+  /** Thu */
+  weekday: DateFormatter;
   /** Thu 14 Jan */
   weekdayDate: DateFormatter;
   /** Thursday 14 Jan */
@@ -68,6 +70,7 @@ export function createFormatters(language: Language): Formatters {
   return {
     dayMonth: createDateFormatter(t('datePattern.dayMonth')),
     date: createDateFormatter(t('datePattern.date')),
+    weekday,
     weekdayDate,
     longWeekdayDate: createDateFormatter(t('datePattern.longWeekdayDate')),
     fullDate: createDateFormatter(t('datePattern.fullDate')),

@@ -1,11 +1,10 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 
 import type { Adapters } from '../adapters/types';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 
 export const AdaptersContext = createContext<Adapters | null>(null);
 
 export function useAdapters(): Adapters {
-  const adapters = useContext(AdaptersContext);
-  if (!adapters) throw new Error('useAdapters requires an AdaptersContext ancestor');
-  return adapters;
+  return useRequiredContext(AdaptersContext, 'AdaptersContext');
 }
