@@ -6,6 +6,7 @@ import { billing } from '../../mobile/src/adapters/billing';
 import { databases } from '../../mobile/src/adapters/database/databases';
 import { camera } from '../../mobile/src/adapters/images/camera';
 import { imagePicker } from '../../mobile/src/adapters/images/imagePicker';
+import { createSocketNotifier } from '../../mobile/src/adapters/notifier';
 import type {
   Adapters,
   Camera,
@@ -77,6 +78,7 @@ export function createBrowserAdapters(): Adapters {
     haptics: { play: () => {} },
     imagePicker,
     network,
+    notifier: createSocketNotifier(),
     openFileStore: openIndexedDbFileStore,
     Scanner: TextScanner,
     sharing,

@@ -11,6 +11,7 @@ from sqlmodel import SQLModel
 
 from app.api.dependencies import ResourcesDep
 from app.clock import get_system_time
+from app.jobs.worker import run_due_jobs
 from dev import demo
 from dev.smtp_sink import get_body
 
@@ -60,6 +61,10 @@ def create_control_router(clock: AdjustableClock, messages: list[EmailMessage]) 
     @router.get("/messages")
     def list_messages() -> list[dict[str, object]]:
         return [serialize_message(message) for message in messages]
+
+    @router.post("/jobs")
+    def run_jobs(resources: ResourcesDep) -> None:
+        run_due_jobs(resources)
 
     @router.post("/demo")
     def seed_demo(resources: ResourcesDep) -> dict[str, str]:

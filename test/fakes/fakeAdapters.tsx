@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { useImperativeHandle } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { createFakeNotifier } from '../../dev/fakeNotifier';
 import type {
   Adapters,
   CapturedImage,
@@ -61,6 +62,7 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
     haptics: { play: jest.fn() },
     imagePicker: { pickImage: jest.fn(async () => FAKE_PHOTO) },
     network: createFakeNetwork(),
+    notifier: createFakeNotifier(),
     openFileStore: createMemoryFileStores(),
     Scanner: FakeScanner,
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },

@@ -8,6 +8,7 @@ import { haptics } from './haptics';
 import { camera } from './images/camera';
 import { imagePicker } from './images/imagePicker';
 import { createNetwork } from './network';
+import { createSocketNotifier } from './notifier';
 import { Scanner } from './Scanner';
 import { sharing } from './sharing';
 import { SignaturePad } from './SignaturePad';
@@ -26,6 +27,7 @@ export function createPhoneAdapters(apiUrl: string): Adapters {
     haptics,
     imagePicker,
     network: createNetwork(),
+    notifier: createSocketNotifier(),
     openFileStore,
     Scanner,
     sharing,

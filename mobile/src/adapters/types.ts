@@ -2,6 +2,7 @@ import type { ComponentType, Ref } from 'react';
 
 import type { DatabaseOpener } from './database/types';
 import type { FileStore } from './files/types';
+import type { Notifier } from './notifier';
 
 export type * from './database/types';
 export type * from './files/types';
@@ -121,6 +122,7 @@ export interface Adapters {
   haptics: Haptics;
   imagePicker: ImagePicker;
   network: Network;
+  notifier: Notifier;
   /** Opens the files of one member; `directoryName` is the member's id. */
   openFileStore(directoryName: string): Promise<FileStore>;
   Scanner: ComponentType<ScannerProps>;
