@@ -1,0 +1,7 @@
+import { InsightsScreen } from './InsightsScreen';
+
+export type InsightsRoutes = {
+  Insights: undefined;
+};
+
+export const insightsScreens = { Insights: InsightsScreen };
