@@ -1,4 +1,5 @@
-import { createMark, createMarkPath, fitSize, MAX_POINTS_PER_MARK } from './marks';
+import { MAX_POINTS_PER_MARK } from './limits';
+import { createMark, createMarkPath, fitSize } from './marks';
 
 const SIZE = { width: 400, height: 200 };
 

@@ -1,16 +1,12 @@
-import type { components } from '../api/generated/schema';
+import type { Mark, MarkPoint } from '../api/types';
+import { MAX_POINTS_PER_MARK } from './limits';
 
-export type Mark = components['schemas']['Mark'];
 export type MarkKind = Mark['kind'];
-export type Point = components['schemas']['MarkPoint'];
 
 export interface Size {
   width: number;
   height: number;
 }
-
-export const MAX_MARKS_PER_PHOTO = 30;
-export const MAX_POINTS_PER_MARK = 200;
 
 /** Fractions of the photo's long edge. */
 const STROKE_WIDTH = 0.012;
@@ -21,8 +17,9 @@ const ARROW_HEAD_ANGLE = (28 * Math.PI) / 180;
 const MIN_DRAG_DISTANCE = 8;
 
 const getLongEdge = ({ width, height }: Size): number => Math.max(width, height);
-const getDistance = (from: Point, to: Point): number => Math.hypot(to.x - from.x, to.y - from.y);
-const formatPoint = ({ x, y }: Point): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
+const getDistance = (from: MarkPoint, to: MarkPoint): number =>
+  Math.hypot(to.x - from.x, to.y - from.y);
+const formatPoint = ({ x, y }: MarkPoint): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
 
 export function getStrokeWidth(size: Size): number {
   return getLongEdge(size) * STROKE_WIDTH;
@@ -34,14 +31,14 @@ export function fitSize(content: Size, bounds: Size): Size {
   return { width: content.width * scale, height: content.height * scale };
 }
 
-function createPolylinePath(points: Point[]): string {
+function createPolylinePath(points: MarkPoint[]): string {
   return `M${points.map(formatPoint).join('L')}`;
 }
 
-function createArrowPath(tail: Point, tip: Point, size: Size): string {
+function createArrowPath(tail: MarkPoint, tip: MarkPoint, size: Size): string {
   const length = Math.min(getLongEdge(size) * ARROW_HEAD_LENGTH, getDistance(tail, tip) / 2);
   const direction = Math.atan2(tail.y - tip.y, tail.x - tip.x);
-  const getBarbEnd = (angle: number): Point => ({
+  const getBarbEnd = (angle: number): MarkPoint => ({
     x: tip.x + length * Math.cos(direction + angle),
     y: tip.y + length * Math.sin(direction + angle),
   });
@@ -49,7 +46,7 @@ function createArrowPath(tail: Point, tip: Point, size: Size): string {
   return createPolylinePath([tail, tip]) + createPolylinePath(head);
 }
 
-function createEllipsePath(corner: Point, opposite: Point): string {
+function createEllipsePath(corner: MarkPoint, opposite: MarkPoint): string {
   const y = (corner.y + opposite.y) / 2;
   const radii = { x: Math.abs(opposite.x - corner.x) / 2, y: Math.abs(opposite.y - corner.y) / 2 };
   const createArc = (x: number): string => `A${formatPoint(radii)} 0 0 1 ${formatPoint({ x, y })}`;
@@ -72,7 +69,7 @@ function toFraction(position: number, length: number): number {
 }
 
 /** Keeps at most `maxCount` evenly spaced points, including the first and the last. */
-function samplePoints(points: Point[], maxCount: number): Point[] {
+function samplePoints(points: MarkPoint[], maxCount: number): MarkPoint[] {
   const step = Math.max(1, (points.length - 1) / (maxCount - 1));
   const indexes = new Set(Array.from({ length: maxCount }, (_, index) => Math.round(index * step)));
   return points.filter((_, index) => indexes.has(index));
@@ -82,7 +79,7 @@ function samplePoints(points: Point[], maxCount: number): Point[] {
  * Converts the touch positions of one drag, on a photo displayed at `size`, to a mark within the
  * API's limits. Returns null when the drag is too short to be visible.
  */
-export function createMark(kind: MarkKind, touches: Point[], size: Size): Mark | null {
+export function createMark(kind: MarkKind, touches: MarkPoint[], size: Size): Mark | null {
   const points = samplePoints(touches, kind === 'freehand' ? MAX_POINTS_PER_MARK : 2);
   const [first] = points;
   if (!first || points.every((point) => getDistance(first, point) < MIN_DRAG_DISTANCE)) return null;

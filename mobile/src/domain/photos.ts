@@ -1,10 +1,4 @@
-import type { Mark } from './marks';
-
-export const MAX_PHOTO_COUNT = 5;
-export const MAX_NOTE_LENGTH = 2000;
-
-/** The marks of each photo, by media key. */
-export type PhotoMarks = Record<string, Mark[]>;
+import type { Mark, PhotoMarks } from '../api/types';
 
 export interface Photo {
   key: string;
@@ -41,4 +35,10 @@ export function setPhotoMarks(draft: PhotoDraft, key: string, marks: Mark[]): Ph
 export function removePhoto(draft: PhotoDraft, key: string): PhotoDraft {
   const photoKeys = draft.photoKeys.filter((other) => other !== key);
   return { ...setPhotoMarks(draft, key, []), photoKeys };
+}
+
+export function isSameDraft(first: PhotoDraft, second: PhotoDraft): boolean {
+  const serialize = ({ note, photoKeys, photoMarks }: PhotoDraft): string =>
+    JSON.stringify([note, toPhotos(photoKeys, photoMarks)]);
+  return serialize(first) === serialize(second);
 }
