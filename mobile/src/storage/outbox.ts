@@ -1,5 +1,6 @@
 /** A change leaves the outbox only on the server's confirmation or by the user's own action. */
 import type { Change, ChangeResult } from '../api/types';
+import { listMediaKeys } from '../domain/changes';
 import type { Reader, Transaction } from './database';
 import { IN_JSON_ARRAY } from './rows';
 
@@ -32,16 +33,9 @@ export interface OutboxEntry {
 
 export type NewOutboxEntry = Pick<OutboxEntry, 'subjectId' | 'subject' | 'change' | 'status'>;
 
-export function getMediaKeys(change: Change): string[] {
-  if (change.type !== 'completeInspection') return 'photoKeys' in change ? change.photoKeys : [];
-  const photoKeys = change.ratings.flatMap((rating) => rating.photoKeys);
-  const keys = [...photoKeys, change.managerSignatureKey, change.contactSignatureKey];
-  return keys.filter((key) => key !== null);
-}
-
 export async function insertEntry(transaction: Transaction, entry: NewOutboxEntry): Promise<void> {
   const { change, subjectId, subject, status } = entry;
-  const jsonValues = [subject, change, getMediaKeys(change)].map((value) => JSON.stringify(value));
+  const jsonValues = [subject, change, listMediaKeys(change)].map((value) => JSON.stringify(value));
   await transaction.run(
     `INSERT INTO outbox (id, subjectId, status, subject, change, mediaKeys)
      VALUES (?, ?, ?, ?, ?, ?)`,
@@ -74,7 +68,7 @@ export async function requeueEntry(
   await transaction.run(
     `UPDATE outbox SET id = ?, change = ?, mediaKeys = ?, status = 'queued', outcome = NULL
      WHERE sequence = ?`,
-    [change.id, JSON.stringify(change), JSON.stringify(getMediaKeys(change)), sequence],
+    [change.id, JSON.stringify(change), JSON.stringify(listMediaKeys(change)), sequence],
   );
 }
 

@@ -1,5 +1,6 @@
 /** The outbox as the sync status screen presents it. */
-import type { Change, ErrorCode } from '../api/types';
+import type { Change, ErrorCode, TaskStatus } from '../api/types';
+import { listRatedPoints } from '../domain/changes';
 import type { Reader } from '../storage/database';
 import { listEntries, type OutboxEntry, type Subject } from '../storage/outbox';
 import { groupEntries, listQueues, type SubjectQueue } from './queues';
@@ -13,6 +14,8 @@ export interface ChangeGroup {
 /** Changes of one area or task that the server refused for the same reason. */
 export interface Rejection extends ChangeGroup {
   code: ErrorCode;
+  /** The status that the task had on the server. */
+  taskStatus: TaskStatus | null;
 }
 
 export interface BrokenImage extends ChangeGroup {
@@ -20,6 +23,8 @@ export interface BrokenImage extends ChangeGroup {
   status: 'missing' | 'invalid';
   /** `onlyProof` is the single photo of a report, which cannot be sent without one. */
   usage: 'photo' | 'onlyProof' | 'managerSignature' | 'contactSignature';
+  /** The inspection point that a defect photo shows. */
+  pointLabel: string | null;
 }
 
 export interface OutboxSummary {
@@ -45,12 +50,29 @@ function getImageUsage(key: string, changes: Change[]): BrokenImage['usage'] {
   return 'photo';
 }
 
-function listBrokenImages({ entries, unsentMedia }: SubjectQueue): BrokenImage[] {
-  return unsentMedia.flatMap(({ key, status }) => {
-    if (status !== 'missing' && status !== 'invalid') return [];
-    const group = toGroup(entries.filter((entry) => entry.mediaKeys.includes(key)));
-    return [{ ...group, key, status, usage: getImageUsage(key, group.changes) }];
-  });
+async function getPointLabel(
+  reader: Reader,
+  key: string,
+  changes: Change[],
+): Promise<string | null> {
+  const rating = listRatedPoints(changes).find(({ photoKeys }) => photoKeys.includes(key));
+  const point = await reader.getFirst<{ label: string }>('SELECT label FROM points WHERE id = ?', [
+    rating?.pointId ?? null,
+  ]);
+  return point?.label ?? null;
+}
+
+async function listBrokenImages(reader: Reader, queues: SubjectQueue[]): Promise<BrokenImage[]> {
+  const images: BrokenImage[] = [];
+  for (const { entries, unsentMedia } of queues) {
+    for (const { key, status } of unsentMedia) {
+      if (status !== 'missing' && status !== 'invalid') continue;
+      const group = toGroup(entries.filter((entry) => entry.mediaKeys.includes(key)));
+      const pointLabel = await getPointLabel(reader, key, group.changes);
+      images.push({ ...group, key, status, usage: getImageUsage(key, group.changes), pointLabel });
+    }
+  }
+  return images;
 }
 
 async function listRejections(reader: Reader): Promise<Rejection[]> {
@@ -68,6 +90,7 @@ async function listRejections(reader: Reader): Promise<Rejection[]> {
   return [...groups.values()].map((entries) => ({
     ...toGroup(entries),
     code: getCode(entries[0]!),
+    taskStatus: entries[0]?.outcome?.taskStatus ?? null,
   }));
 }
 
@@ -76,7 +99,7 @@ export async function summarizeOutbox(reader: Reader): Promise<OutboxSummary> {
   return {
     waiting: queues.map((queue) => toGroup(queue.entries)),
     rejections: await listRejections(reader),
-    brokenImages: queues.flatMap(listBrokenImages),
+    brokenImages: await listBrokenImages(reader, queues),
     isWaitingForActivation: queues.some(({ entries }) =>
       entries.some((entry) => entry.outcome?.code === 'trial_expired'),
     ),

@@ -1,5 +1,7 @@
+import { SyncStatusScreen } from './SyncStatusScreen';
+
 export type SyncRoutes = {
   SyncStatus: undefined;
 };
 
-export const syncScreens = {};
+export const syncScreens = { SyncStatus: SyncStatusScreen };
