@@ -3,8 +3,8 @@
 import logging
 from collections.abc import Callable
 
-from apscheduler.schedulers.blocking import BlockingScheduler
-from apscheduler.triggers.cron import CronTrigger
+from apscheduler.schedulers.blocking import BlockingScheduler  # type: ignore[import-untyped]
+from apscheduler.triggers.cron import CronTrigger  # type: ignore[import-untyped]
 
 from app.jobs.monthly_reports import process_due_reports
 from app.jobs.morning_emails import send_morning_emails

@@ -3,8 +3,13 @@ from typing import Literal
 from uuid import UUID
 
 from app.schemas.base import ApiModel
+from app.schemas.media import SignedUrl
 
 DeliveryStatus = Literal["pending", "retrying", "sent", "failed"]
+
+
+class PdfDownload(SignedUrl):
+    file_name: str
 
 
 class ViewerLink(ApiModel):

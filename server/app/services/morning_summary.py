@@ -52,7 +52,7 @@ def list_tasks(session: Session, member: Member, condition: ColumnElement[bool])
     """Deleting a property does not close its tasks, so they are listed too."""
     translator = Translator(member.locale)
     statement = (
-        select(Task.point_label, Task.property_name, Task.area_name, Task.due_date)
+        select(Task.point_label, Task.property_name, Task.area_name, col(Task.due_date))
         .join(Property)
         .where(filter_managed_properties(member), condition)
         .order_by(col(Task.due_date), col(Task.found_at))

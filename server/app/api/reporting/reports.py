@@ -4,25 +4,21 @@ from fastapi import APIRouter
 
 from app.api.dependencies import CallerDep
 from app.models.enums import MANAGER_ROLES
-from app.schemas.media import SignedUrl
-from app.schemas.reports import DeliveryState, ResendRequest, ViewerLink
-from app.services.media import sign_object_url
-from app.services.reports import delivery, versions
+from app.schemas.reports import DeliveryState, PdfDownload, ResendRequest, ViewerLink
+from app.services.reports import delivery, downloads, versions
 
 router = APIRouter(prefix="/reports/{report_id}", tags=["reports"])
 
 
 @router.get("/pdf")
-def get_report_pdf(report_id: UUID, caller: CallerDep) -> SignedUrl:
-    with caller.begin_read(*MANAGER_ROLES) as context:
-        _, pdf_key = versions.get_built_report(context, report_id)
-    return sign_object_url(caller.resources, pdf_key)
+def get_report_pdf(report_id: UUID, caller: CallerDep) -> PdfDownload:
+    return downloads.get_report_pdf(caller, report_id)
 
 
 @router.get("/link")
 def get_report_link(report_id: UUID, caller: CallerDep) -> ViewerLink:
     with caller.begin_read(*MANAGER_ROLES) as context:
-        report, _ = versions.get_built_report(context, report_id)
+        report = versions.get_built_report(context, report_id)
     return ViewerLink(url=versions.get_viewer_url(caller.resources.settings, report))
 
 

@@ -3,44 +3,36 @@
 from urllib.parse import quote
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Request, Response
 
+from app.api.administration.invalid_link import create_invalid_link_response
 from app.api.dependencies import ResourcesDep
 from app.api.pages import PRIVACY_HEADERS, create_page_response
 from app.errors import ApiError, ErrorCode
-from app.models.enums import Locale, Rendition
+from app.models.enums import Rendition
 from app.schemas.report_data import ReportData
 from app.services.reports import versions, viewer
 from app.services.reports.downloads import PDF_CONTENT_TYPE
 from app.services.reports.labels import ReportLabels
-from app.services.templating import render_template
-from app.services.translation import Translator
 
 router = APIRouter(prefix="/r/{token}", include_in_schema=False)
 
 IMAGE_HEADERS = PRIVACY_HEADERS | {"Cache-Control": "private, max-age=3600"}
 
 
-def create_invalid_link_response() -> Response:
-    """The page is bilingual, since an unknown token has no language."""
-    translators = [Translator(locale) for locale in Locale]
-    html = render_template("viewer/invalid_link.html", Locale.DE, translators=translators)
-    return create_page_response(html, 404)
-
-
 @router.get("")
-def view_report(token: str, resources: ResourcesDep) -> Response:
+def view_report(token: str, request: Request, resources: ResourcesDep) -> Response:
     if (version := viewer.find_version(resources, token)) is None:
-        return create_invalid_link_response()
+        return create_invalid_link_response(request, "viewer.invalid_link_advice")
     return create_page_response(viewer.render_viewer_page(version, token))
 
 
 @router.get("/pdf")
-def view_report_pdf(token: str, resources: ResourcesDep) -> Response:
+def view_report_pdf(token: str, request: Request, resources: ResourcesDep) -> Response:
     if (version := viewer.find_version(resources, token)) is None:
-        return create_invalid_link_response()
+        return create_invalid_link_response(request, "viewer.invalid_link_advice")
     data = ReportData.model_validate(version.snapshot)
-    file_name = quote(ReportLabels(data.letterhead.locale).format_file_name(data))
+    file_name = quote(ReportLabels(data.letterhead.locale).format_report_file_name(data))
     headers = PRIVACY_HEADERS | {"Content-Disposition": f"attachment; filename*=UTF-8''{file_name}"}
     content = resources.media_store.get_object(versions.get_pdf_key(version))
     return Response(content, headers=headers, media_type=PDF_CONTENT_TYPE)

@@ -33,7 +33,9 @@ PDF_RENDITION_BY_KIND = {
 
 
 def get_image_object_key(company_id: UUID, image: ReportImage, rendition: Rendition) -> str:
-    return get_object_key(Media(id=image.key, company_id=company_id, kind=image.kind), rendition)
+    # The key depends on these three fields only.
+    media = Media(id=image.key, company_id=company_id, kind=image.kind)  # type: ignore[call-arg]
+    return get_object_key(media, rendition)
 
 
 def load_images(

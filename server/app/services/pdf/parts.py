@@ -18,8 +18,8 @@ from app.services.translation import Figure
 EYEBROW = TextStyle(10.5, palette.PRIMARY, is_bold=True)
 LONG_TITLE = TextStyle(18, is_bold=True)
 FIGURE = TextStyle(18, is_bold=True)
-PROPERTY_COLUMN_WIDTH = 335
-COMPANY_COLUMN_WIDTH = 160
+PROPERTY_COLUMN_WIDTH = 310
+COMPANY_COLUMN_WIDTH = 185
 LOGO_LIMITS = (130, 40)
 TILE_HEIGHT = 60
 TILE_GAP = 8

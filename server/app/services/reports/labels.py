@@ -1,5 +1,6 @@
 """Wording that the PDF, the viewer page and the e-mail share."""
 
+import re
 from dataclasses import dataclass
 from itertools import zip_longest
 from typing import Literal
@@ -19,6 +20,8 @@ from app.services.translation import NO_VALUE, Figure, Translator
 
 Tone = Literal["success", "primary", "warning"]
 
+MAX_FILE_NAME_SUBJECT_LENGTH = 50
+
 
 @dataclass(frozen=True)
 class CaptionedPhoto:
@@ -35,11 +38,13 @@ class ReportLabels(Translator):
     def format_full_title(self, data: ReportData) -> str:
         return f"{data.letterhead.property_name} · {self.format_title(data)}"
 
-    def format_file_name(self, data: ReportData) -> str:
-        words = "".join(
-            character if character.isalnum() else " " for character in data.letterhead.property_name
-        ).split()
-        return "-".join([self.translate("report.file_name"), *words, data.month]) + ".pdf"
+    def format_file_name(self, prefix_key: str, name: str, *suffixes: str) -> str:
+        """Only the letters and digits of `name` are kept, so every file system accepts it."""
+        words = re.findall(r"[^\W_]+", name[:MAX_FILE_NAME_SUBJECT_LENGTH])
+        return "-".join([self.translate(prefix_key), *words, *suffixes]) + ".pdf"
+
+    def format_report_file_name(self, data: ReportData) -> str:
+        return self.format_file_name("report.file_name", data.letterhead.property_name, data.month)
 
     def format_share(self, count: int, total: int) -> str:
         return self.translate("report.share", count=count, total=total) if total else NO_VALUE

@@ -40,7 +40,9 @@ def build_report_message(
     )
     message = build_message(resources, head.locale, recipient.email, content)
     if is_attached:
-        message.add_attachment(pdf, "application", "pdf", filename=labels.format_file_name(data))
+        message.add_attachment(
+            pdf, "application", "pdf", filename=labels.format_report_file_name(data)
+        )
     return message
 
 

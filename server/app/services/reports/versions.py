@@ -44,12 +44,12 @@ def get_logo_key(version: ReportVersion) -> str:
     return f"{get_version_prefix(version.company_id, version.id)}logo.png"
 
 
-def get_built_report(context: Context, report_id: UUID) -> tuple[MonthlyReport, str]:
-    """The report and its PDF's key. An earlier version's PDF would show a revoked link."""
+def get_built_report(context: Context, report_id: UUID) -> MonthlyReport:
+    """Refuses until the current version is built: an earlier PDF shows a revoked link."""
     report = access.get_property_record(context, MonthlyReport, report_id)
     if report.pdf_key is None or str(report.version_id) not in report.pdf_key:
         raise ApiError(ErrorCode.REPORT_NOT_READY, f"report {report_id} is not built yet")
-    return report, report.pdf_key
+    return report
 
 
 def add_version(session: Session, report: MonthlyReport, version_id: UUID, now: datetime) -> None:
