@@ -41,5 +41,8 @@ class PendingDeletion(SQLModel, table=True):
 
     __tablename__ = "pending_deletion"
 
-    object_prefix: str = Field(primary_key=True)
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    object_prefix: str
+    # Set for one upload's objects, which must stay if a phone uploads that key again.
+    media_key: UUID | None = None
     created_at: dt.datetime

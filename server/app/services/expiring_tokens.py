@@ -7,23 +7,23 @@ import jwt
 
 from app.errors import ApiError, ErrorCode
 from app.resources import Resources
-from app.services.tokens import ALGORITHM
+from app.services.tokens import get_signing_key
 
 
 def create_expiring_token(
     resources: Resources, audience: str, claims: dict[str, Any], expires_at: datetime
 ) -> str:
     payload = claims | {"aud": audience, "exp": expires_at}
-    return jwt.encode(payload, resources.settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, get_signing_key(resources.settings))
 
 
 def decode_expiring_token(
     resources: Resources, audience: str, token: str, error_code: ErrorCode
 ) -> dict[str, Any]:
-    secret = resources.settings.secret_key.get_secret_value()
+    key = get_signing_key(resources.settings)
     try:
         # The expiry is checked below, against the injected clock.
-        claims = jwt.decode(token, secret, [ALGORITHM], {"verify_exp": False}, audience=audience)
+        claims = jwt.decode(token, key, options={"verify_exp": False}, audience=audience)
     except jwt.InvalidTokenError as error:
         raise ApiError(error_code, f"the {audience} token is invalid") from error
     if claims["exp"] <= resources.clock().timestamp():

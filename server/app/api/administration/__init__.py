@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from app.api.administration import (
+    app_links,
     auth,
     checklists,
     company,
@@ -13,5 +14,16 @@ from app.api.administration import (
 )
 
 router = APIRouter()
-for module in (auth, profile, company, export, team, properties, checklists, templates, holidays):
+for module in (
+    auth,
+    app_links,
+    profile,
+    company,
+    export,
+    team,
+    properties,
+    checklists,
+    templates,
+    holidays,
+):
     router.include_router(module.router)

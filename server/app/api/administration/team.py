@@ -18,7 +18,6 @@ from app.schemas.team import (
 from app.services import access
 from app.services.administration import properties, team
 from app.services.auth.foremen import issue_link
-from app.services.hashing import PIN_HASHER
 
 router = APIRouter(prefix="/members", tags=["team"])
 
@@ -38,7 +37,7 @@ def resend_invitation(member_id: UUID, caller: CallerDep) -> None:
 
 @router.post("/foremen")
 def create_foreman(body: ForemanCreation, caller: CallerDep) -> ForemanLink:
-    pin_hash = PIN_HASHER.hash(body.pin)
+    pin_hash = team.hash_pin(caller, body.pin)
     with caller.begin_write(Role.ADMIN) as context:
         return issue_link(caller.resources.settings, team.create_foreman(context, body, pin_hash))
 
@@ -51,7 +50,7 @@ def renew_foreman_link(member_id: UUID, caller: CallerDep) -> ForemanLink:
 
 @router.put("/{member_id}/pin", status_code=204)
 def reset_pin(member_id: UUID, body: PinReset, caller: CallerDep) -> None:
-    pin_hash = PIN_HASHER.hash(body.pin)
+    pin_hash = team.hash_pin(caller, body.pin)
     with caller.begin_write(Role.ADMIN, allow_expired=True) as context:
         team.reset_pin(context, member_id, pin_hash)
 

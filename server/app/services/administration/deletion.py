@@ -45,13 +45,11 @@ def anonymize_task_history(context: Context, placeholder: str) -> None:
         context.session.exec(statement)
 
 
-def delete_company(context: Context, confirmation: str) -> PendingDeletion:
+def delete_company(context: Context, confirmation: str) -> None:
     """Erase the rows, and record in the same transaction that the files must follow."""
     company = context.company
     if normalize_text(confirmation) != normalize_text(company.name):
         message = "confirmation differs from the company's name"
         raise ApiError(ErrorCode.CONFIRMATION_MISMATCH, message, fields=["confirmation"])
     context.session.exec(delete(Company).where(col(Company.id) == company.id))
-    deletion = PendingDeletion(object_prefix=f"{company.id}/", created_at=context.now)
-    context.session.add(deletion)
-    return deletion
+    context.session.add(PendingDeletion(object_prefix=f"{company.id}/", created_at=context.now))

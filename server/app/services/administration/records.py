@@ -42,4 +42,4 @@ def require_within_limit(count: int, max_count: int, description: str) -> None:
 
 def normalize_text(text: str) -> str:
     """The form in which names and labels are compared: letter case and spacing do not count."""
-    return " ".join(unicodedata.normalize("NFC", text).lower().split())
+    return " ".join(unicodedata.normalize("NFKC", text).casefold().split())

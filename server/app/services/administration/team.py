@@ -16,6 +16,7 @@ from app.services.auth.foremen import clear_pin_failures
 from app.services.auth.messages import send_invitation
 from app.services.auth.sessions import lock_email_owner
 from app.services.context import Caller, Context
+from app.services.hashing import PIN_HASHER
 from app.services.rate_limits import RateLimit, enforce_rate_limit
 from app.services.tasks import unassign_unfinished_tasks
 
@@ -36,6 +37,13 @@ def mail_invitation(caller: Caller, member_id: UUID) -> None:
         raise ApiError(ErrorCode.INVALID_INPUT, f"member {member_id} cannot sign in by e-mail")
     enforce_rate_limit(caller.resources, INVITATION_LIMIT, str(context.company.id))
     send_invitation(caller.resources, member.email, member, context.member, context.company)
+
+
+def hash_pin(caller: Caller, pin: str) -> str:
+    """Argon2 is expensive, so it runs after the role check and outside the company lock."""
+    with caller.begin_read(Role.ADMIN):
+        pass
+    return PIN_HASHER.hash(pin)
 
 
 def create_foreman(context: Context, creation: ForemanCreation, pin_hash: str) -> Member:

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from app.errors import ErrorCode
+from app.errors import ApiError, ErrorCode
 from app.models.company import Company
 from app.models.enums import Role
 from app.resources import Resources
@@ -31,11 +31,16 @@ def create_export_link(caller: Caller) -> SignedUrl:
     return SignedUrl(url=url, expires_at=expires_at)
 
 
-def authorize_export(resources: Resources, token: str) -> Company:
-    """The link works only while the member who asked for it is still an active administrator."""
-    claims = decode_expiring_token(resources, EXPORT_AUDIENCE, token, ErrorCode.NOT_FOUND)
-    session_claims = SessionClaims(UUID(claims["sub"]), UUID(claims["company"]), claims["version"])
-    with Caller(resources, session_claims).begin_read(Role.ADMIN) as context:
-        company = context.company
+def authorize_export(resources: Resources, token: str) -> Company | None:
+    """None once the link has expired, or its member is no longer an active administrator."""
+    try:
+        claims = decode_expiring_token(resources, EXPORT_AUDIENCE, token, ErrorCode.NOT_FOUND)
+        member_claims = SessionClaims(
+            UUID(claims["sub"]), UUID(claims["company"]), claims["version"]
+        )
+        with Caller(resources, member_claims).begin_read(Role.ADMIN) as context:
+            company = context.company
+    except ApiError:
+        return None
     enforce_rate_limit(resources, EXPORT_LIMIT, str(company.id))
     return company

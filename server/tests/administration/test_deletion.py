@@ -1,0 +1,114 @@
+from unittest.mock import patch
+
+import pytest
+from sqlalchemy import select
+from sqlmodel import SQLModel
+
+from app.errors import UpstreamError
+from app.models.company import PendingDeletion
+from app.models.member import Member
+from app.services.object_deletion import erase_pending_objects
+from tests.administration.helpers import pull_row, pull_rows
+from tests.support.responses import get_error
+
+
+@pytest.fixture
+def list_objects(tmp_path):
+    return lambda company_id: list((tmp_path / "objects" / str(company_id)).rglob("*.*"))
+
+
+def delete_company(admin, confirmation="glanz gmbh "):
+    return admin.post("/company/delete", {"confirmation": confirmation})
+
+
+def test_account_is_erased_from_the_server_and_other_phones(
+    admin, site_manager, factory, property_
+):
+    cursor = admin.pull()["cursor"]
+
+    site_manager.delete("/me").raise_for_status()
+
+    rows = admin.pull(cursor)["rows"]
+    assert rows["tombstones"] == [{"entity": "members", "rowId": str(site_manager.member.id)}]
+    assert rows["properties"][0]["siteManagerIds"] == []
+    assert factory.load_all(Member, Member.id == site_manager.member.id) == []
+    assert site_manager.get("/sync").status_code == 401
+
+
+def test_only_signed_inspections_keep_the_name(admin, site_manager, area):
+    site_manager.inspect(area)
+    site_manager.push(site_manager.build_start(area))
+
+    site_manager.delete("/me").raise_for_status()
+
+    names = {row["status"]: row["inspectorName"] for row in pull_rows(admin, "inspections")}
+    assert names == {"completed": site_manager.member.name, "inProgress": "Deleted account"}
+
+
+def test_foreman_rework_stays_without_their_name(admin, foreman, task_id):
+    foreman.report_done(task_id)
+    admin.approve_task(task_id)
+    cursor = admin.pull()["cursor"]
+
+    foreman.delete("/me").raise_for_status()
+
+    [task] = admin.pull(cursor)["rows"]["tasks"]
+    names = [event["memberName"] for event in task["events"]]
+    assert names == ["Deleted account", "Deleted account", admin.member.name]
+    assert (task["foremanId"], len(task["donePhotoKeys"])) == (None, 1)
+
+
+def test_open_tasks_of_a_deleted_foreman_become_unassigned(admin, foreman, task_id):
+    foreman.delete("/me").raise_for_status()
+
+    assert pull_row(admin, "tasks", task_id)["foremanId"] is None
+
+
+def test_company_deletion_needs_the_typed_name(admin):
+    assert get_error(delete_company(admin, "Glanz")) == (422, "confirmation_mismatch")
+    assert admin.get("/sync").is_success
+
+
+def test_company_deletion_leaves_no_row_or_file(admin, company, resources, task_id, list_objects):
+    assert list_objects(company.id) != []
+
+    delete_company(admin).raise_for_status()
+
+    with resources.engine.connect() as connection:
+        tables = SQLModel.metadata.tables.values()
+        filled = {table.name for table in tables if connection.execute(select(table)).first()}
+    assert filled == {"pending_deletion"}
+    assert list_objects(company.id) == []
+
+
+def test_company_deletion_spares_other_companies(admin, other_company_admin, list_objects):
+    other_company_admin.upload()
+
+    delete_company(admin).raise_for_status()
+
+    assert other_company_admin.get("/sync").is_success
+    assert list_objects(other_company_admin.member.company_id) != []
+
+
+def test_files_are_erased_once_the_store_is_back(
+    admin, company, resources, task_id, list_objects, media_store
+):
+    with patch.object(media_store, "delete_prefix", side_effect=UpstreamError("down")):
+        assert delete_company(admin).status_code == 204
+    assert list_objects(company.id) != []
+
+    erase_pending_objects(resources)
+
+    assert list_objects(company.id) == []
+
+
+def test_final_pass_erases_an_upload_that_finished_late(
+    admin, company, resources, factory, clock, list_objects
+):
+    delete_company(admin)
+    resources.media_store.put_object(f"{company.id}/media/late/full.jpeg", b"x", "image/jpeg")
+
+    clock.advance(hours=1)
+    erase_pending_objects(resources)
+
+    assert (list_objects(company.id), factory.load_all(PendingDeletion)) == ([], [])
