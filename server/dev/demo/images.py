@@ -15,8 +15,8 @@ from app.models.enums import MediaKind
 from app.models.media import Media
 from app.models.property import Property
 from app.resources import Resources
-from app.services.images import EncodedImage, encode_renditions, get_image_format
-from app.services.media import get_object_key
+from app.services.images import EncodedImage, encode_renditions
+from app.services.media import put_renditions
 from dev.demo.canvas import Canvas
 
 # Draws one subject, dirty when its second argument is true.
@@ -82,10 +82,7 @@ class ImageLibrary:
             height=image.height,
             created_at=self.created_at,
         )
-        for rendition, content in image.renditions.items():
-            self.resources.media_store.put_object(
-                get_object_key(media, rendition), content, f"image/{get_image_format(kind)}"
-            )
+        put_renditions(self.resources.media_store, media, image)
         with self.resources.begin_transaction() as session:
             session.add(media)
         self._key_by_image_id[id(image)] = media.id

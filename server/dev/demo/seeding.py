@@ -21,6 +21,7 @@ from dev.demo import content, structure
 from dev.demo.checklists import CHECKLISTS
 from dev.demo.images import ImageLibrary
 from dev.demo.inspections import InspectionBuilder
+from dev.demo.reports import seed_reports
 from dev.demo.rework import build_rework_changes
 from dev.demo.schedule import (
     ScheduledInspection,
@@ -45,6 +46,7 @@ def seed_demo_company(resources: Resources) -> None:
         )
         builder = InspectionBuilder(plan, stored, images)
         PropertySeeder(resources, team, holidays, builder).seed_work()
+    seed_reports(resources, company.id)
 
 
 def push_changes(resources: Resources, member: Member, changes: Sequence[Change]) -> None:

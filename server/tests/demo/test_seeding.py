@@ -2,8 +2,9 @@ from datetime import UTC, datetime
 
 import pytest
 
-from app.models.enums import InspectionStatus, TaskStatus
+from app.models.enums import InspectionStatus, ReportStatus, TaskStatus
 from app.models.inspection import Inspection
+from app.models.report import MonthlyReport
 from app.models.task import Task
 from app.services.calendar import get_berlin_date
 from dev.demo import seed_demo_company
@@ -27,3 +28,5 @@ def test_the_demo_has_work_in_every_state(resources, factory, clock, now):
     assert any(task.due_date < get_berlin_date(now) for task in open_tasks)
     assert any(task.foreman_id is None for task in open_tasks)
     assert len(factory.load_all(Inspection, Inspection.status == InspectionStatus.IN_PROGRESS)) == 1
+    report_statuses = {report.status for report in factory.load_all(MonthlyReport)}
+    assert report_statuses == {ReportStatus.SENT, ReportStatus.FAILED}

@@ -1,5 +1,8 @@
 import pytest
 
+from app.jobs.worker import run_due_jobs
+from app.models.report import MonthlyReport
+
 
 def get_insights(phone, property_):
     return phone.get(f"/properties/{property_.id}/insights").raise_for_status().json()
@@ -96,3 +99,19 @@ def test_only_managers_of_the_property_see_its_insights(
     response = request.getfixturevalue(caller).get(f"/properties/{property_.id}/insights")
 
     assert response.status_code == expected_status
+
+
+def test_the_trend_equals_the_rates_of_the_reports(
+    resources, factory, admin, property_, area, inspect_on
+):
+    larger_area = factory.create_area(property_, point_count=12)
+    inspect_on(area, "2026-11-30T23:30", deficient_count=1)
+    inspect_on(area, "2026-12-01T00:30", deficient_count=2)
+    inspect_on(larger_area, "2026-12-10", deficient_count=1)
+    run_due_jobs(resources)
+
+    points = get_insights(admin, property_)["trend"]["points"]
+
+    chart_rates = {point["month"]: point["rate"] for point in points[-2:]}
+    report_rates = {item.month: item.compliance_rate for item in factory.load_all(MonthlyReport)}
+    assert chart_rates == report_rates == {"2026-11": 75.0, "2026-12": 81.3}

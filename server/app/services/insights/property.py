@@ -67,7 +67,7 @@ def load_recent_ratings(session: Session, property_id: UUID) -> list[RowMapping]
         .limit(RECENT_INSPECTION_COUNT)
         .lateral()
     )
-    statement: Select[Any] = (
+    statement: Select[*tuple[Any, ...]] = (
         select(
             col(Rating.point_id),
             col(InspectionPoint.label).label("point_label"),

@@ -1,0 +1,31 @@
+from dataclasses import replace
+from email.message import EmailMessage
+from uuid import UUID
+
+from app.jobs.monthly_reports import run_month
+from app.resources import Resources
+from app.services.calendar import add_months
+from app.services.reports.scheduling import (
+    CATCH_UP_MONTH_COUNT,
+    get_latest_due_month,
+    get_send_time,
+)
+
+
+class DiscardingMailer:
+    def send_message(self, message: EmailMessage) -> None:
+        pass
+
+
+def seed_reports(resources: Resources, company_id: UUID) -> None:
+    """Build the reports that the worker would otherwise catch up on, as if sent on time."""
+    latest_month = get_latest_due_month(resources.clock())
+    for offset in range(-CATCH_UP_MONTH_COUNT, 1):
+        send_report_month(resources, company_id, add_months(latest_month, offset))
+
+
+def send_report_month(resources: Resources, company_id: UUID, month: str) -> None:
+    past_resources = replace(
+        resources, clock=lambda: get_send_time(month), mailer=DiscardingMailer()
+    )
+    run_month(past_resources, month, lambda _: None, company_id)
