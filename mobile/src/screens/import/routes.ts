@@ -1,0 +1,7 @@
+import { ImportScreen } from './ImportScreen';
+
+export type ImportRoutes = {
+  Import: { propertyId: string };
+};
+
+export const importScreens = { Import: ImportScreen };

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AreaKindIcon, Card, ListRow } from '../../../components';
+import { useFormat } from '../../../i18n';
+import type { AreaDetail } from '../../../storage/queries/areas';
+import { AreaStatusBadge } from '../shared/AreaStatusBadge';
+
+/** Opens the area's latest inspection, if it has one. */
+export function AreaStatusCard({ area }: { area: AreaDetail }): ReactElement {
+  const { t } = useTranslation(['properties', 'common']);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { lastInspectionId: inspectionId, lastCompletedAt } = area;
+  return (
+    <Card padded={false}>
+      <ListRow
+        title={t(`common:areaKind.${area.kind}`)}
+        subtitle={
+          lastCompletedAt
+            ? t('area.lastInspection', { date: format.dayMonth(lastCompletedAt) })
+            : t('area.neverInspected')
+        }
+        leading={<AreaKindIcon kind={area.kind} />}
+        trailing={<AreaStatusBadge area={area} />}
+        chevron={inspectionId !== null}
+        onPress={
+          inspectionId ? () => navigation.navigate('InspectionDetail', { inspectionId }) : undefined
+        }
+      />
+    </Card>
+  );
+}

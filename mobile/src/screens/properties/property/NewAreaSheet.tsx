@@ -1,0 +1,91 @@
+import { useStore } from '@tanstack/react-form';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { createArea } from '../../../api/checklists';
+import type { AreaKind } from '../../../api/types';
+import {
+  FormSheet,
+  requiredText,
+  SelectField,
+  useAppForm,
+  validateWith,
+  type Option,
+} from '../../../components';
+import { parseAreaKind } from '../../../domain/checklists';
+import { MAX_NAME_LENGTH } from '../../../domain/limits';
+import { useNewId } from '../../../hooks/properties/useNewId';
+import { useAllTemplates } from '../../../hooks/properties/useTemplates';
+import { useApiClient } from '../../../hooks/useApiClient';
+import { useOnlineMutation } from '../../../hooks/useOnlineMutation';
+import { KindChips } from '../shared/KindChips';
+import { useTemplateOptions } from '../shared/useTemplateOptions';
+
+const NO_TEMPLATE_ID = 'none';
+
+const schema = z.object({ name: requiredText(MAX_NAME_LENGTH) });
+
+interface NewAreaSheetProps {
+  propertyId: string;
+  onCreated: (areaId: string) => void;
+  onClose: () => void;
+}
+
+/** Until the user chooses them, the kind follows the name and the template follows the kind. */
+export function NewAreaSheet({ propertyId, onCreated, onClose }: NewAreaSheetProps): ReactElement {
+  const { t } = useTranslation(['properties', 'common']);
+  const client = useApiClient();
+  const id = useNewId();
+  const templates = useAllTemplates();
+  const [chosenKind, setChosenKind] = useState<AreaKind>();
+  const [chosenTemplateId, setChosenTemplateId] = useState<string>();
+  const templateOptions: Option<string>[] = [
+    ...useTemplateOptions(templates),
+    { value: NO_TEMPLATE_ID, label: t('area.noTemplate'), icon: 'playlist-edit' },
+  ];
+
+  const save = useOnlineMutation(
+    (name: string): Promise<void> =>
+      createArea(client, propertyId, { id, name, kind, labels: template?.items ?? [] }),
+    { errorDisplay: 'inline' },
+  );
+  const form = useAppForm({
+    defaultValues: { name: '' },
+    ...validateWith(schema),
+    onSubmit: async ({ value }) => {
+      if (!(await save.run(value.name))) return;
+      onClose();
+      onCreated(id);
+    },
+  });
+
+  const nameKind = useStore(form.store, (state) => parseAreaKind(state.values.name));
+  const chosenTemplate = templates.find((candidate) => candidate.id === chosenTemplateId);
+  const kind = chosenKind ?? chosenTemplate?.kind ?? nameKind;
+  const template = chosenTemplateId
+    ? chosenTemplate
+    : templates.find((candidate) => candidate.kind === kind && kind !== 'other');
+
+  return (
+    <FormSheet form={form} title={t('area.new')} error={save.errorMessage} onClose={onClose}>
+      <form.AppField name="name">
+        {(field) => (
+          <field.Text label={t('common:name')} placeholder={t('area.namePlaceholder')} autoFocus />
+        )}
+      </form.AppField>
+      <KindChips value={kind} onChange={setChosenKind} />
+      <SelectField
+        label={t('area.template')}
+        hint={
+          template
+            ? t('area.templateHint', { count: template.items.length })
+            : t('area.noTemplateHint')
+        }
+        options={templateOptions}
+        value={template?.id ?? NO_TEMPLATE_ID}
+        onChange={setChosenTemplateId}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,104 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  EmptyState,
+  getGroupPosition,
+  GroupItem,
+  List,
+  matchesSearch,
+  QueryView,
+  SearchField,
+} from '../../../components';
+import {
+  useInspectionHistory,
+  type HistoryEntry,
+} from '../../../hooks/properties/useInspectionHistory';
+import { useSyncNow } from '../../../hooks/useSyncNow';
+import type { AreaSummary } from '../../../storage/queries/areas';
+import type { PropertyDetail } from '../../../storage/queries/properties';
+import { RecurringDefectList } from '../../insights/RecurringDefectList';
+import { ListHeader } from '../shared/ListHeader';
+import { NoMatches } from '../shared/NoMatches';
+import { HistoryFooter } from './HistoryFooter';
+import { AreaRow, InspectionRow } from './rows';
+import { SetupHints } from './SetupHints';
+
+const SEARCH_THRESHOLD = 12;
+
+export type PropertyTab = 'areas' | 'inspections' | 'recurring';
+
+interface PropertyListProps {
+  property: PropertyDetail;
+  areasQuery: UseQueryResult<AreaSummary[]>;
+  tab: PropertyTab;
+  /** Scrolls with the rows, above them. */
+  children: ReactNode;
+}
+
+/** One list serves all tabs, so that its header stays mounted and in place when the tab changes. */
+export function PropertyList({
+  property,
+  areasQuery,
+  tab,
+  children,
+}: PropertyListProps): ReactElement {
+  const { t } = useTranslation('properties');
+  const syncNow = useSyncNow();
+  const history = useInspectionHistory(property.id, { isEnabled: tab === 'inspections' });
+  const [search, setSearch] = useState('');
+  const areas = areasQuery.data ?? [];
+  const matchingAreas = areas.filter((area) => matchesSearch(search, area.name));
+  const isSearchable = tab === 'areas' && (areas.length > SEARCH_THRESHOLD || search !== '');
+
+  function renderAreasFooter(): ReactElement {
+    if (areas.length === 0) {
+      return (
+        <EmptyState
+          icon="floor-plan"
+          title={t('area.emptyListTitle')}
+          message={t('area.emptyListMessage')}
+        />
+      );
+    }
+    if (matchingAreas.length === 0) return <NoMatches onClear={() => setSearch('')} />;
+    return <SetupHints property={property} />;
+  }
+
+  const rows = { areas: matchingAreas, inspections: history.entries, recurring: [] }[tab];
+  const footer = {
+    areas: (
+      <QueryView inline query={areasQuery}>
+        {renderAreasFooter}
+      </QueryView>
+    ),
+    inspections: <HistoryFooter history={history} />,
+    recurring: <RecurringDefectList propertyId={property.id} />,
+  }[tab];
+  const header = (
+    <ListHeader>
+      {children}
+      {isSearchable && (
+        <SearchField value={search} onChangeText={setSearch} placeholder={t('area.search')} />
+      )}
+    </ListHeader>
+  );
+
+  return (
+    <List<AreaSummary | HistoryEntry>
+      data={rows}
+      keyExtractor={(row) => row.id}
+      getItemType={() => tab}
+      renderItem={({ item, index }) => (
+        <GroupItem position={getGroupPosition(index, rows.length)}>
+          {'pointCount' in item ? <AreaRow area={item} /> : <InspectionRow inspection={item} />}
+        </GroupItem>
+      )}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      onEndReached={history.loadMore}
+      onRefresh={() => Promise.all([syncNow(), tab === 'inspections' && history.reload()])}
+    />
+  );
+}

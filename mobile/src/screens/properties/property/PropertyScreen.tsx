@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, FilterChips, Row, Screen } from '../../../components';
+import { useAreaSummaries, usePropertyDetail } from '../../../hooks/properties/usePropertyQueries';
+import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import type { RootScreenProps } from '../../../navigation/types';
+import type { PropertyDetail } from '../../../storage/queries/properties';
+import { spacing } from '../../../theme';
+import { ComplianceTrendCard } from '../../insights/ComplianceTrendCard';
+import { AdministrationNotice } from '../shared/AdministrationNotice';
+import { RecordScreen } from '../shared/RecordScreen';
+import { NewAreaSheet } from './NewAreaSheet';
+import { PropertyHeader } from './PropertyHeader';
+import { PropertyList, type PropertyTab } from './PropertyList';
+
+export function PropertyScreen({ route }: RootScreenProps<'Property'>): ReactElement {
+  const { t } = useTranslation('properties');
+  const query = usePropertyDetail(route.params.propertyId);
+  return (
+    <RecordScreen query={query} title={t('property.title')}>
+      {(property) => <PropertyContent property={property} />}
+    </RecordScreen>
+  );
+}
+
+function PropertyContent({ property }: { property: PropertyDetail }): ReactElement {
+  const { t } = useTranslation('properties');
+  const navigation = useNavigation();
+  const guard = useWriteGuard();
+  const areasQuery = useAreaSummaries(property.id);
+  const [tab, setTab] = useState<PropertyTab>('areas');
+  const [isAddingArea, setIsAddingArea] = useState(false);
+  const areaCount = areasQuery.data?.length ?? 0;
+
+  const tabs = [
+    { value: 'areas', label: t('tabs.areas'), count: areaCount },
+    { value: 'inspections', label: t('tabs.inspections') },
+    { value: 'recurring', label: t('tabs.recurring') },
+  ] as const;
+  const footer = (
+    <Row gap={spacing.md}>
+      <Button
+        flex
+        variant="outlined"
+        icon="microsoft-excel"
+        label={t('property.import')}
+        onPress={guard(() => navigation.navigate('Import', { propertyId: property.id }))}
+      />
+      <Button
+        flex
+        icon="plus"
+        label={t('area.addShort')}
+        accessibilityLabel={t('area.add')}
+        onPress={guard(() => setIsAddingArea(true))}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen
+      header={<PropertyHeader property={property} areaCount={areaCount} />}
+      footer={tab === 'areas' && footer}
+    >
+      <PropertyList property={property} areasQuery={areasQuery} tab={tab}>
+        <AdministrationNotice />
+        <ComplianceTrendCard propertyId={property.id} />
+        <FilterChips options={tabs} value={tab} onChange={setTab} />
+      </PropertyList>
+      {isAddingArea && (
+        <NewAreaSheet
+          propertyId={property.id}
+          onCreated={(areaId) => navigation.navigate('Area', { areaId })}
+          onClose={() => setIsAddingArea(false)}
+        />
+      )}
+    </Screen>
+  );
+}

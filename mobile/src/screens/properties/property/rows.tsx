@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AreaKindIcon, Badge, ListRow } from '../../../components';
+import { NotSyncedBadge } from '../../../components/sync/NotSyncedBadge';
+import { computeComplianceRate } from '../../../domain/compliance';
+import type { HistoryEntry } from '../../../hooks/properties/useInspectionHistory';
+import { useFormat } from '../../../i18n';
+import type { AreaSummary } from '../../../storage/queries/areas';
+import { AreaStatusBadge } from '../shared/AreaStatusBadge';
+
+export function AreaRow({ area }: { area: AreaSummary }): ReactElement {
+  const { t } = useTranslation('properties');
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={area.name}
+      subtitle={t('pointCount', { count: area.pointCount })}
+      leading={<AreaKindIcon kind={area.kind} />}
+      trailing={<AreaStatusBadge area={area} />}
+      onPress={() => navigation.navigate('Area', { areaId: area.id })}
+    />
+  );
+}
+
+export function InspectionRow({ inspection }: { inspection: HistoryEntry }): ReactElement {
+  const { t } = useTranslation('properties');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { okCount, deficientCount } = inspection;
+  const date = format.date(inspection.completedAt ?? inspection.updatedAt);
+  const defects = deficientCount > 0 && t('history.defectCount', { count: deficientCount });
+  return (
+    <ListRow
+      title={inspection.areaName}
+      subtitle={[date, inspection.inspectorName, defects].filter(Boolean).join(' · ')}
+      trailing={
+        <Badge
+          icon={defects ? 'alert-outline' : 'check'}
+          tone={defects ? 'warning' : 'success'}
+          label={format.rate(computeComplianceRate(okCount, deficientCount))}
+        />
+      }
+      onPress={() => navigation.navigate('InspectionDetail', { inspectionId: inspection.id })}
+    >
+      {inspection.isPending && <NotSyncedBadge />}
+    </ListRow>
+  );
+}
