@@ -15,7 +15,12 @@ def create_database_engine(database_url: str) -> Engine:
         pool_pre_ping=True,
         # Bound values include hashes and users' text, which must not reach a log.
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+        connect_args={
+            "options": "-c timezone=UTC -c jit=off",
+            "connect_timeout": 5,
+            # Companies differ too much in size for one cached plan to suit all of them.
+            "prepare_threshold": None,
+        },
     )
 
 

@@ -89,10 +89,7 @@ def rate_point(batch: Batch, change: RatePoint) -> None:
     if not any(item["pointId"] == point_id for item in inspection.checklist):
         raise ApiError(ErrorCode.INVALID_INPUT, f"pointId {point_id} is not on the checklist")
     link_media(batch.context, change.photo_keys, inspection.property_id)
-    columns = get_rating_columns(batch, change)
-    batch.rating_buffer.add_rating(inspection, columns)
-    if columns["rated_at"] > inspection.updated_at:
-        inspection.updated_at = columns["rated_at"]
+    batch.rating_buffer.add_rating(inspection, get_rating_columns(batch, change))
 
 
 def discard_inspection(batch: Batch, change: DiscardInspection) -> None:

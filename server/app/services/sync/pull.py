@@ -1,9 +1,20 @@
 """Pages of changed rows. PostgreSQL renders the rows' JSON, which Python only concatenates."""
 
 from functools import cache
-from uuid import UUID
 
-from sqlalchemy import BigInteger, Select, Text, Uuid, bindparam, cast, func, select, true, tuple_
+from sqlalchemy import (
+    BigInteger,
+    Executable,
+    Text,
+    Uuid,
+    bindparam,
+    cast,
+    func,
+    select,
+    true,
+    tuple_,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
 from sqlmodel import col
 
 from app.models.enums import Role
@@ -69,38 +80,44 @@ def load_page(
         if statement is None:
             continue
         values = parameters | vars(position) | {"row_limit": row_limit}
-        rows = context.session.connection().execute(statement, values).all()
-        rows_by_name[entity.name] = ",".join([row[0] for row in rows])
-        row_limit -= len(rows)
+        page = context.session.connection().execute(statement, values).one()
+        rows_by_name[entity.name] = page.rows or ""
+        row_limit -= page.row_count
         if row_limit == 0:
-            last = {"after_revision": rows[-1].revision, "after_id": rows[-1].id}
+            last = {"after_revision": page.last_revision, "after_id": page.last_id}
             return rows_by_name, position.model_copy(update=last)
     return rows_by_name, None
 
 
 @cache
-def build_statement(
-    entity: Entity, role: Role, *, is_full_load: bool
-) -> Select[str, int, UUID] | None:
+def build_statement(entity: Entity, role: Role, *, is_full_load: bool) -> Executable | None:
+    """A query for one row: the entity's part of a page, and the sort key where it ends."""
     model = entity.model
     role_filter = filter_by_role(model, role)
     history_filter = filter_full_load(model) if is_full_load else true()
     if role_filter is None or history_filter is None:
         return None
-    sort_key = (col(model.revision), col(model.id))
+    revision, row_id = col(model.revision), col(model.id)
     after = tuple_(bindparam("after_revision", type_=BigInteger), bindparam("after_id", type_=Uuid))
-    row = select(*get_row_columns(model, entity.schema)).correlate(model).lateral("api_row")
-    return (
-        select(cast(func.row_to_json(row.table_valued()), Text), *sort_key)
-        .select_from(model)
-        .join(row, true())
+    columns = get_row_columns(model, entity.schema)
+    page = (
+        select(*columns, revision.label("sort_revision"), row_id.label("sort_id"))
         .where(
             col(model.company_id) == COMPANY_ID,
-            tuple_(*sort_key) > after,
-            col(model.revision) <= bindparam("until"),
+            tuple_(revision, row_id) > after,
+            revision <= bindparam("until"),
             role_filter,
             history_filter,
         )
-        .order_by(*sort_key)
+        .order_by(revision, row_id)
         .limit(bindparam("row_limit"))
+        .subquery()
     )
+    api_row = select(*(page.c[column.name] for column in columns)).correlate(page).lateral()
+    descending = (page.c.sort_revision.desc(), page.c.sort_id.desc())
+    return select(
+        func.string_agg(cast(func.row_to_json(api_row.table_valued()), Text), ",").label("rows"),
+        func.count().label("row_count"),
+        func.max(page.c.sort_revision).label("last_revision"),
+        array_agg(aggregate_order_by(page.c.sort_id, *descending))[1].label("last_id"),
+    ).select_from(page.join(api_row, true()))

@@ -1,7 +1,7 @@
 """Collects the ratings of a push and writes them with one statement."""
 
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic_core import to_json
 from sqlalchemy import text
@@ -12,7 +12,19 @@ from app.services.context import Context
 
 # The newest rated_at wins. On a tie, which clamping makes common, the later arrival does.
 UPSERT_RATINGS = text("""
-    INSERT INTO rating SELECT * FROM json_populate_recordset(NULL::rating, CAST(:rows AS json))
+    WITH pushed AS (SELECT * FROM json_populate_recordset(NULL::rating, CAST(:rows AS json))),
+    touched AS (
+        UPDATE inspection SET updated_at = greatest(updated_at, rated_at), revision = :revision
+        FROM (SELECT inspection_id, max(rated_at) AS rated_at FROM pushed GROUP BY 1) AS latest
+        WHERE inspection.id = latest.inspection_id
+    )
+    INSERT INTO rating (
+        id, company_id, revision, rated_by_id, inspection_id, property_id, point_id, result, note,
+        photo_keys, photo_marks, rated_at
+    )
+    SELECT gen_random_uuid(), :company_id, :revision, :member_id, inspection_id, property_id,
+        point_id, result, note, photo_keys, photo_marks, rated_at
+    FROM pushed
     ON CONFLICT (inspection_id, point_id) DO UPDATE SET
         result = excluded.result, note = excluded.note, photo_keys = excluded.photo_keys,
         photo_marks = excluded.photo_marks, rated_at = excluded.rated_at,
@@ -24,10 +36,10 @@ UPSERT_RATINGS = text("""
 class RatingBuffer:
     def __init__(self, context: Context) -> None:
         self._session = context.session
-        self._common_values = {
+        self._parameters = {
             "company_id": context.company.id,
             "revision": context.company.revision,
-            "rated_by_id": context.member.id,
+            "member_id": context.member.id,
         }
         self._rows: dict[tuple[UUID, UUID], dict[str, Any]] = {}
 
@@ -35,13 +47,17 @@ class RatingBuffer:
         key = (inspection.id, values["point_id"])
         earlier = self._rows.get(key)
         if earlier is None or earlier["rated_at"] <= values["rated_at"]:
-            parents = {"inspection_id": inspection.id, "property_id": inspection.property_id}
-            self._rows[key] = {"id": uuid4(), **self._common_values, **parents, **values}
+            self._rows[key] = values | {
+                "inspection_id": inspection.id,
+                "property_id": inspection.property_id,
+            }
 
     def flush(self) -> None:
         if self._rows:
+            # The statement updates inspections that this push may have added.
+            self._session.flush()
             rows = to_json(list(self._rows.values())).decode()
-            self._session.connection().execute(UPSERT_RATINGS, {"rows": rows})
+            self._session.connection().execute(UPSERT_RATINGS, self._parameters | {"rows": rows})
             self._rows.clear()
 
     def load_ratings(self, inspection: Inspection) -> dict[UUID, Rating]:
