@@ -1,0 +1,51 @@
+import { REQUEST_TIMEOUT_MS, type ApiClient } from '../../api/client';
+import { NetworkError } from '../../api/errors';
+import {
+  createDoorLabels,
+  createInspectionPdf,
+  createReportPreview,
+  fetchReportPdf,
+  type PdfDownload,
+} from '../../api/reports';
+import { useAdapters } from '../../providers/AdaptersProvider';
+import { useApiClient } from '../useApiClient';
+import { useLocalStore } from '../useLocalStore';
+import { useOnlineMutation } from '../useOnlineMutation';
+
+/** Resolves to whether the share sheet opened. A failure is shown as a toast. */
+type SharePdf = (id: string) => Promise<boolean>;
+type RequestPdf = (client: ApiClient, id: string) => Promise<PdfDownload>;
+
+interface PdfShare {
+  shareReport: SharePdf;
+  sharePreview: SharePdf;
+  shareInspection: SharePdf;
+  shareDoorLabels: SharePdf;
+  isPending: boolean;
+}
+
+/** Downloads a PDF from the server and opens the system's sheet for viewing, printing or sending. */
+export function usePdfShare(): PdfShare {
+  const client = useApiClient();
+  const { files } = useLocalStore();
+  const { sharing } = useAdapters();
+  const { run, isPending } = useOnlineMutation(async (request: () => Promise<PdfDownload>) => {
+    const { url, fileName } = await request();
+    await files.download(fileName, { url, timeoutMs: REQUEST_TIMEOUT_MS }).catch((cause) => {
+      throw new NetworkError(cause);
+    });
+    await sharing.shareFile(files.getUri(fileName), 'application/pdf');
+  });
+
+  function createShare(requestPdf: RequestPdf): SharePdf {
+    return (id) => run(() => requestPdf(client, id));
+  }
+
+  return {
+    shareReport: createShare(fetchReportPdf),
+    sharePreview: createShare(createReportPreview),
+    shareInspection: createShare(createInspectionPdf),
+    shareDoorLabels: createShare(createDoorLabels),
+    isPending,
+  };
+}
