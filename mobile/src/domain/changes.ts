@@ -1,7 +1,9 @@
-import type { Change } from '../api/types';
+import type { Change, Rating } from '../api/types';
 
-export function listRatedPoints(changes: Change[]): { pointId: string; photoKeys: string[] }[] {
-  return changes.flatMap((change) => {
+type RatedPoint = Pick<Rating, 'pointId' | 'photoKeys'>;
+
+export function listRatedPoints(changes: Change[]): RatedPoint[] {
+  return changes.flatMap<RatedPoint>((change) => {
     if (change.type === 'completeInspection') return change.ratings;
     return change.type === 'ratePoint' ? [change] : [];
   });

@@ -94,6 +94,15 @@ describe('rating the remaining points', () => {
     expect(ratings.map((rating) => rating.result)).toEqual(['deficient', 'ok']);
   });
 
+  test('skips a point whose defect is half recorded', async () => {
+    const phone = await openSeededEngine({ rows: buildStructure() });
+    await phone.commands.saveDraft(getDefectDraftKey('point-1'), { note: 'Wet' });
+
+    await phone.commands.rateRemainingOk('area-1');
+
+    expect((await phone.read(readInspection)).ratings).toMatchObject([{ pointId: 'point-2' }]);
+  });
+
   test('can be undone, because a sync holds the ratings back', async () => {
     const { phone, changeIds } = await rateRemaining();
     await phone.sync();

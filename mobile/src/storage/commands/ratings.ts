@@ -1,6 +1,6 @@
 import { ApiError } from '../../api/errors';
 import type { Inspection, PhotoMarks, RatingResult } from '../../api/types';
-import { deleteDraft, getDefectDraftKey } from '../drafts';
+import { deleteDraft, getDefectDraftKey, getDraft } from '../drafts';
 import { deleteEntries, type OutboxStatus } from '../outbox';
 import { rebaseChanges } from '../overlay/rebase';
 import { listRatings } from '../queries/common';
@@ -71,13 +71,17 @@ export async function ratePoint(
   await deleteDraft(context.transaction, getDefectDraftKey(input.pointId));
 }
 
-/** Holds the ratings back from the push, and returns the change ids that `undoRatings` takes. */
+/**
+ * Rates every unrated point that has no defect draft. Holds the ratings back from the push, and
+ * returns the change ids that `undoRatings` takes.
+ */
 export async function rateRemainingOk(context: CommandContext, areaId: string): Promise<string[]> {
   const inspection = await openInspection(context, areaId);
   const ratings = await listRatings(context.transaction, inspection.id);
   const ratedIds = new Set(ratings.map((rating) => rating.pointId));
   const changeIds: string[] = [];
   for (const { pointId } of inspection.checklist.filter((item) => !ratedIds.has(item.pointId))) {
+    if (await getDraft(context.transaction, getDefectDraftKey(pointId))) continue;
     changeIds.push(await enqueueRating(context, inspection, { pointId, result: 'ok' }, 'held'));
   }
   return changeIds;
