@@ -33,6 +33,12 @@ export interface SavedTaskEvent extends Edit {
   photoKeys: string[];
 }
 
+type RatingStamp = Pick<Rating, 'pointId' | 'ratedAt'>;
+
+export function isSameEdit(first: RatingStamp, second: RatingStamp): boolean {
+  return first.pointId === second.pointId && first.ratedAt === second.ratedAt;
+}
+
 export class Ledger {
   ratings: SavedRating[] = [];
   taskEvents: SavedTaskEvent[] = [];

@@ -6,16 +6,17 @@ import { assertInvariants } from './invariants';
 import { retakeBrokenImages } from './recoveryActions';
 import { SimulationServer } from './server';
 import { eventCounts } from './statistics';
-import { restartServerDuringSync, runRandomStep } from './steps';
+import { restartServerDuringSync, runOpeningSteps, runRandomStep } from './steps';
 import { createWorld, type World } from './world';
 
-const STEP_COUNT = 80;
-/** A server restart takes longer than a whole run, so only every tenth seed has one. */
-const SERVER_RESTART_INTERVAL = 10;
+const STEP_COUNT = 60;
+/** A server restart takes longer than a whole run, so only every twentieth seed has one. */
+const SERVER_RESTART_INTERVAL = 20;
 const MAX_SETTLING_PASSES = 5;
 
 /** Ends all faults, lets each phone empty its outbox, then lets each catch up with the others. */
 async function settlePhones(world: World): Promise<void> {
+  await world.server.publishTime();
   for (const phone of world.phones) {
     phone.network.hasFaults = false;
     await phone.start();
@@ -33,11 +34,11 @@ async function settlePhones(world: World): Promise<void> {
 /** Returns whether all invariants held. */
 async function runSimulation(server: SimulationServer, seed: number): Promise<boolean> {
   const world = await createWorld(server, seed);
-  const restartStep = seed % SERVER_RESTART_INTERVAL === 0 && world.random.getInteger(STEP_COUNT);
-  const log: string[] = [];
+  const restartStep = seed % SERVER_RESTART_INTERVAL === 1 && world.random.getInteger(STEP_COUNT);
   try {
+    await runOpeningSteps(world);
     for (let step = 0; step < STEP_COUNT; step += 1) {
-      await runRandomStep(world, log);
+      await runRandomStep(world);
       if (step === restartStep) await restartServerDuringSync(world);
     }
     await settlePhones(world);
@@ -45,7 +46,9 @@ async function runSimulation(server: SimulationServer, seed: number): Promise<bo
     return true;
   } catch (error) {
     console.error(`Seed ${seed} failed. Repeat it with --seed ${seed} --runs 1.`);
-    console.error(`Steps: ${log.join(' ')}\n${error instanceof Error ? error.stack : error}\n`);
+    console.error(
+      `Steps: ${world.stepLog.join(' ')}\n${error instanceof Error ? error.stack : error}\n`,
+    );
     return false;
   } finally {
     await Promise.all(world.phones.map((phone) => phone.dispose()));

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 
 import type { PullPage, Rating } from '../../mobile/src/api/types';
 import { resolveInspectionId } from '../../mobile/src/storage/queries/common';
-import type { Edit, Ledger, SavedRating } from './ledger';
+import { isSameEdit, type Edit, type Ledger, type SavedRating } from './ledger';
 import { countEvent } from './statistics';
 
 /** Covers the error of the measured clock offset. Steps are a minute apart. */
@@ -38,11 +38,21 @@ async function findOutcome(
   inspectionIds: Map<Edit, string>,
 ): Promise<string | null> {
   const { phone, rating } = saved;
-  const ownId = inspectionIds.get(saved);
-  // A completion moves ratings that its signer did not see, or is itself stored, under a new id.
-  const mayHaveMoved = ledger.completions.some((edit) => inspectionIds.get(edit) === ownId);
-  const isInReach = (inspectionId: string | undefined) => inspectionId === ownId || mayHaveMoved;
+  // A completion moves the ratings that its signer did not see into a new inspection.
+  const mayHaveMoved = (edit: SavedRating): boolean =>
+    ledger.completions.some(
+      (completion) =>
+        inspectionIds.get(completion) === inspectionIds.get(edit) &&
+        !completion.ratings.some((row) => isSameEdit(row, edit.rating)),
+    );
+  const isInReach = (inspectionId: string | undefined): boolean =>
+    inspectionId === inspectionIds.get(saved) || mayHaveMoved(saved);
 
+  const isSigned = ledger.completions.some((completion) =>
+    completion.ratings.some((row) => isSameEdit(row, rating)),
+  );
+  // The invariant on signed inspections covers it, under whichever id its completion was stored.
+  if (isSigned) return 'signed';
   const isStored = rows.ratings.some(
     (row) =>
       describeRating(ledger, row) === describeRating(ledger, rating) &&
@@ -50,17 +60,14 @@ async function findOutcome(
   );
   if (isStored) return 'stored';
   const isRejected = (await phone.listRejectedChanges()).some(
-    (change) =>
-      change.type === 'ratePoint' &&
-      change.pointId === rating.pointId &&
-      change.ratedAt === rating.ratedAt,
+    (change) => change.type === 'ratePoint' && isSameEdit(change, rating),
   );
   if (isRejected) return 'rejected';
   const isReplaced = ledger.ratings.some(
     (edit) =>
       edit !== saved &&
       edit.rating.pointId === rating.pointId &&
-      isInReach(inspectionIds.get(edit)) &&
+      (isInReach(inspectionIds.get(edit)) || mayHaveMoved(edit)) &&
       canSupersede(edit, Date.parse(edit.rating.ratedAt), saved),
   );
   if (isReplaced) return 'replaced';

@@ -48,7 +48,7 @@ const ACTIONS = {
 const COMMON_WEIGHTS = {
   sync: 16,
   pull: 3,
-  syncAllPhones: 4,
+  syncAllPhones: 3,
   breakImage: 1,
   retakeBrokenImages: 3,
   resolveRejection: 4,
@@ -57,7 +57,7 @@ const COMMON_WEIGHTS = {
   scheduleKill: 5,
   changeClock: 2,
 };
-const FOREMAN_WEIGHTS = { ...COMMON_WEIGHTS, reportTask: 30 };
+const FOREMAN_WEIGHTS = { ...COMMON_WEIGHTS, sync: 30, reportTask: 30 };
 const MANAGER_WEIGHTS = {
   ...COMMON_WEIGHTS,
   ratePoint: 30,
@@ -70,22 +70,39 @@ const MANAGER_WEIGHTS = {
   addPoint: 1,
 };
 
-/** Lets one phone do one thing, a minute after the previous step. */
-export async function runRandomStep(world: World, log: string[]): Promise<void> {
-  const { random, server } = world;
+/** The other actions send no request, so the server's clock need not be set for them. */
+const ONLINE_ACTION_PATTERN = /sync|pull|sign|deliver|Access|addPoint/;
+
+/** Lets `phone` do one thing, a minute after the previous step. */
+async function runStep(world: World, phone: Phone, name: keyof typeof ACTIONS): Promise<void> {
+  const { server } = world;
+  world.stepLog.push(`${phone.name}.${name}`);
+  server.setTime(server.now() + STEP_DURATION_MS);
+  if (ONLINE_ACTION_PATTERN.test(name)) await server.publishTime();
+  await phone.runUntilKilled(() => ACTIONS[name](world, phone));
+}
+
+/** Signs one inspection, so that most runs have tasks from the start. */
+export async function runOpeningSteps(world: World): Promise<void> {
+  const [phone] = world.phones;
+  for (let count = 0; count < 6; count += 1) await runStep(world, phone, 'ratePoint');
+  await runStep(world, phone, 'signInspection');
+  await runStep(world, phone, 'sync');
+}
+
+export function runRandomStep(world: World): Promise<void> {
+  const { random } = world;
   const phone = random.pickItem(world.phones)!;
   const name = phone.isForeman
     ? random.pickWeighted(FOREMAN_WEIGHTS)
     : random.pickWeighted(MANAGER_WEIGHTS);
-  log.push(`${phone.name}.${name}`);
-  server.setTime(server.now() + STEP_DURATION_MS);
-  await server.publishTime();
-  await phone.runUntilKilled(() => ACTIONS[name](world, phone));
+  return runStep(world, phone, name);
 }
 
 /** Kills the server's process while all phones are syncing. */
 export async function restartServerDuringSync(world: World): Promise<void> {
   countEvent('fault: server killed');
+  await world.server.publishTime();
   const killing = sleep(world.random.getInteger(40)).then(() => world.server.kill());
   await Promise.all([syncAllPhones(world), killing]);
   await world.server.restart();

@@ -51,6 +51,7 @@ export async function createWorld(server: SimulationServer, seed: number) {
     areaIds: areas.map((area) => area.id),
     phones,
     ledger: new Ledger(),
+    stepLog: [] as string[],
     createUniqueText: () => `Text ${(textCount += 1)}`,
     createEdit: (phone: Phone): Edit => ({
       phone,
