@@ -7,8 +7,10 @@ from pydantic.alias_generators import to_camel
 
 from app.adapters.mailer import Mailer
 from app.adapters.media_store import MediaStore
-from app.api import ROUTERS
+from app.api import ROUTERS, health
 from app.api.error_handlers import add_error_handlers
+from app.api.request_limit import RequestLimitMiddleware
+from app.api.request_log import RequestLogMiddleware
 from app.clock import Clock
 from app.database import create_database_engine
 from app.resources import Resources
@@ -45,7 +47,10 @@ def create_app(
     app.state.revision_listener = revision_listener
     # Level 1 keeps most of the saving at a fraction of the CPU time of higher levels.
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
+    app.add_middleware(RequestLimitMiddleware, resources=app.state.resources)
+    # Added last, so that it also logs what the other middleware refuses.
+    app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
-    for router in ROUTERS:
+    for router in (*ROUTERS, health.router):
         app.include_router(router)
     return app

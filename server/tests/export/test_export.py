@@ -1,5 +1,6 @@
 from datetime import datetime
 from io import BytesIO
+from threading import Event
 from zipfile import ZipFile
 
 import pytest
@@ -134,6 +135,24 @@ def test_store_outage_yields_no_complete_archive(resources, company, task_id, mo
 
     with pytest.raises(UpstreamError):
         list(archive.stream_archive(resources, company))
+
+
+def test_bytes_keep_flowing_while_the_workbook_is_built(resources, company, monkeypatch):
+    may_build = Event()
+
+    def write_workbook_later(*arguments):
+        may_build.wait(timeout=30)
+        workbook.write_workbook(*arguments)
+
+    monkeypatch.setattr(archive, "write_workbook", write_workbook_later)
+    monkeypatch.setattr(archive, "KEEP_ALIVE_SECONDS", 0.01)
+    chunks = archive.stream_archive(resources, company)
+
+    early_chunks = [next(chunks), next(chunks)]
+    may_build.set()
+
+    assert early_chunks == [b"P", b"K"]
+    assert "Tasks" in open_workbook(ZipFile(BytesIO(b"".join([*early_chunks, *chunks]))))
 
 
 def test_link_expires_after_an_hour(client, admin, clock):

@@ -1,12 +1,13 @@
 """Streams a company's data as a ZIP archive."""
 
 from collections.abc import Iterator
-from concurrent.futures import Executor, ThreadPoolExecutor
+from concurrent.futures import Executor, Future, ThreadPoolExecutor, wait
 from io import RawIOBase
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from time import localtime
 from typing import Any
-from zipfile import ZipFile, ZipInfo
+from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
 from app.errors import UpstreamError
 from app.models.company import Company
@@ -20,44 +21,57 @@ MISSING_FILES_NAME = "MISSING-FILES.txt"
 MAX_MISSING_FILE_COUNT = 20
 PARALLEL_READ_COUNT = 8
 CHUNK_SIZE = 1024 * 1024
+KEEP_ALIVE_SECONDS = 15
 
 
 class ChunkBuffer(RawIOBase):
     """An unseekable file that holds written bytes until they are drained."""
 
     def __init__(self) -> None:
-        self._chunks: list[bytes] = []
+        self._content = bytearray()
 
     def write(self, data: Any) -> int:
-        self._chunks.append(bytes(data))
+        self._content += data
         return len(data)
 
-    def drain(self) -> bytes:
-        content = b"".join(self._chunks)
-        self._chunks.clear()
-        return content
+    def drain(self, max_size: int | None = None) -> bytes:
+        chunk = bytes(self._content[:max_size])
+        del self._content[:max_size]
+        return chunk
 
 
 def stream_archive(resources: Resources, company: Company) -> Iterator[bytes]:
-    """The workbook is built while the files are sent, so that the connection does not idle."""
+    """The workbook is built in a thread while the files are sent."""
     buffer = ChunkBuffer()
     with (
         TemporaryDirectory() as directory,
         ThreadPoolExecutor(PARALLEL_READ_COUNT + 1) as executor,
-        ZipFile(buffer, "w") as archive,
+        # The content is compressed already, but streaming extractors need deflate's framing.
+        ZipFile(buffer, "w", ZIP_DEFLATED, compresslevel=0) as archive,
     ):
         workbook_path = Path(directory) / WORKBOOK_NAME
         workbook_build = executor.submit(write_workbook, resources, company, workbook_path)
         for path, content in read_files(resources, company, executor):
             archive.writestr(path, content)
             yield buffer.drain()
-        workbook_build.result()
-        entry_info = ZipInfo.from_file(workbook_path, WORKBOOK_NAME)
-        with workbook_path.open("rb") as workbook, archive.open(entry_info, "w") as entry:
+        yield from stream_workbook(archive, buffer, workbook_build, workbook_path)
+    yield buffer.drain()
+
+
+def stream_workbook(
+    archive: ZipFile, buffer: ChunkBuffer, build: Future[None], path: Path
+) -> Iterator[bytes]:
+    """Until `build` ends, send the entry's header byte by byte, so that no idle timeout expires."""
+    entry_info = ZipInfo(WORKBOOK_NAME, localtime()[:6])
+    entry_info.compress_type = ZIP_DEFLATED
+    with archive.open(entry_info, "w") as entry:
+        while wait([build], KEEP_ALIVE_SECONDS).not_done:
+            yield buffer.drain(1)
+        build.result()
+        with path.open("rb") as workbook:
             while chunk := workbook.read(CHUNK_SIZE):
                 entry.write(chunk)
                 yield buffer.drain()
-    yield buffer.drain()
 
 
 def read_files(

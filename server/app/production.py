@@ -1,0 +1,31 @@
+"""The production entry point: real adapters, configured from the environment."""
+
+from fastapi import FastAPI
+
+from app.adapters.mailer import SmtpMailer
+from app.adapters.s3_media_store import S3MediaStore
+from app.clock import get_system_time
+from app.database import create_database_engine
+from app.logs import configure_logging
+from app.main import create_app
+from app.resources import Resources
+from app.settings import ProductionSettings, S3Settings, SmtpSettings, load_settings
+
+
+def create_resources() -> Resources:
+    """Exits when a setting is missing or unsafe. Opens no connection."""
+    settings = load_settings(ProductionSettings)
+    return Resources(
+        settings=settings,
+        engine=create_database_engine(settings.database_url),
+        mailer=SmtpMailer(load_settings(SmtpSettings)),
+        media_store=S3MediaStore(load_settings(S3Settings)),
+        clock=get_system_time,
+    )
+
+
+def create_production_app() -> FastAPI:
+    """Uvicorn calls this once in each API process."""
+    configure_logging()
+    resources = create_resources()
+    return create_app(resources.settings, resources.mailer, resources.media_store, resources.clock)
