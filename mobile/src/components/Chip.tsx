@@ -1,10 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { fontFamily, radius, spacing, touchTarget, useAppTheme } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { PressHandler } from './useExclusivePress';
+
+/** The selected filter scrolls to this distance from the left edge. */
+const SELECTED_CHIP_MARGIN = 120;
 
 interface ChipProps {
   label: string;
@@ -35,9 +38,16 @@ export function Chip({ label, selected = false, onPress }: ChipProps): ReactElem
 }
 
 /** Scrolls sideways, from edge to edge of a parent that has the standard padding. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({
+  ref,
+  children,
+}: {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
@@ -60,15 +70,29 @@ export function FilterChips<Value extends string>({
   value,
   onChange,
 }: FilterChipsProps<Value>): ReactElement {
+  const rowRef = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = offsets[value] ?? 0;
+
+  useEffect(() => {
+    rowRef.current?.scrollTo({ x: Math.max(selectedOffset - SELECTED_CHIP_MARGIN, 0) });
+  }, [selectedOffset]);
+
   return (
-    <ChipRow>
+    <ChipRow ref={rowRef}>
       {options.map((option) => (
-        <Chip
+        <View
           key={option.value}
-          label={option.count ? `${option.label} ${option.count}` : option.label}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+          onLayout={({ nativeEvent: { layout } }) =>
+            setOffsets((previous) => ({ ...previous, [option.value]: layout.x }))
+          }
+        >
+          <Chip
+            label={option.count ? `${option.label} ${option.count}` : option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </ChipRow>
   );

@@ -1,8 +1,7 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, useAppTheme, useToneColors, type Tone } from '../theme';
-import { Card } from './Card';
+import { cardEdgeShadow, radius, useAppTheme, useToneColors, type Tone } from '../theme';
 
 export type GroupPosition = 'only' | 'first' | 'middle' | 'last';
 
@@ -42,18 +41,22 @@ export function GroupItem({ position, tone, children }: GroupItemProps): ReactEl
 export function ListGroup({ children }: { children: ReactNode }): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card padded={false}>
+    <View>
       {rows.map((row, index) => (
         <GroupItem key={row.key} position={getGroupPosition(index, rows.length)}>
           {row}
         </GroupItem>
       ))}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   divided: { borderTopWidth: 1 },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  last: {
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+    boxShadow: cardEdgeShadow,
+  },
 });

@@ -7,9 +7,9 @@ export function Logo({ size }: { size: number }): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Svg width={size} height={size} viewBox="0 0 72 72" aria-hidden>
-      <Rect width={72} height={72} rx={18} fill={colors.brand} />
+      <Rect width={72} height={72} rx={17} fill={colors.brand} />
       <Path
-        d="M16 39l12 12 22-26"
+        d="M16 38l13 13 22-25"
         fill="none"
         stroke={colors.onHeader}
         strokeWidth={7.5}
@@ -17,7 +17,7 @@ export function Logo({ size }: { size: number }): ReactElement {
         strokeLinejoin="round"
       />
       <Path
-        d="M56 8l2.5 6.5L65 17l-6.5 2.5L56 26l-2.5-6.5L47 17l6.5-2.5z"
+        d="M56.5 8.5q1.3 7.2 8.5 8.5-7.2 1.3-8.5 8.5-1.3-7.2-8.5-8.5 7.2-1.3 8.5-8.5z"
         fill={colors.brandSparkle}
       />
     </Svg>

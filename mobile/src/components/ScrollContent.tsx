@@ -1,6 +1,9 @@
-import { useContext, type ReactElement } from 'react';
+import { useContext, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { spacing } from '../theme';
 import { ScreenLayoutContext } from './Screen';
@@ -11,6 +14,7 @@ import { useRefreshControl } from './useRefreshControl';
 const INPUT_CLEARANCE = 56;
 
 interface ScrollContentProps extends ScrollViewProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   onRefresh?: PressHandler;
 }
 

@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { createContext, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { radius, spacing, useAppTheme } from '../theme';
 import { Column } from './layout';
 import { Text } from './Text';
@@ -29,8 +30,7 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** A bottom sheet that is open for as long as it is mounted; `onClose` has to unmount it. */
-export function Sheet(props: SheetProps): ReactElement {
+function VisibleSheet(props: SheetProps): ReactElement {
   const { title, hasUnsavedChanges = false, onClose } = props;
   const { t } = useTranslation('common');
   const { colors } = useAppTheme();
@@ -44,7 +44,7 @@ export function Sheet(props: SheetProps): ReactElement {
   }
 
   useBackButton(requestClose);
-  useEffect(() => Keyboard.dismiss(), []);
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
@@ -68,11 +68,13 @@ export function Sheet(props: SheetProps): ReactElement {
           accessible={false}
           accessibilityRole="none"
           enablePanDownToClose={!hasUnsavedChanges}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           keyboardBlurBehavior="restore"
           maxDynamicContentSize={height - topInset}
           topInset={topInset}
           onClose={onClose}
-          backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radius.sheet }}
+          backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
           handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -91,12 +93,25 @@ export function Sheet(props: SheetProps): ReactElement {
   );
 }
 
+/**
+ * A bottom sheet that is open for as long as it is mounted; `onClose` has to unmount it.
+ * It is hidden while another screen covers its own.
+ */
+export function Sheet(props: SheetProps): ReactElement | null {
+  return useIsScreenFocused() ? <VisibleSheet {...props} /> : null;
+}
+
 /** Lets list rows, which have their own padding, span the width of a `Sheet`. */
 export function SheetRows({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.rows}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
   handle: { width: 40 },
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   title: { fontSize: 20, lineHeight: 26 },

@@ -118,6 +118,6 @@ function PointLabels({ point, y }: { point: TrendPoint; y: number }): ReactEleme
 const styles = StyleSheet.create({
   plot: { position: 'absolute' },
   column: { alignItems: 'center', flex: 1, paddingTop: PLOT_HEIGHT + spacing.xs },
-  value: { fontFamily: fontFamily.semiBold, position: 'absolute' },
+  value: { fontFamily: fontFamily.semiBold, paddingHorizontal: 3, position: 'absolute' },
   legend: { paddingTop: spacing.sm },
 });

@@ -18,7 +18,7 @@ import { TabNavigator } from './TabNavigator';
 import type { FeatureRoutes, RootScreenProps, RootStackParamList } from './types';
 import { useSignedInLinks } from './useSignedInLinks';
 
-type FeatureScreens = { [Name in keyof FeatureRoutes]?: ComponentType<RootScreenProps<Name>> };
+type FeatureScreens = { [Name in keyof FeatureRoutes]: ComponentType<RootScreenProps<Name>> };
 
 const featureScreens: FeatureScreens = {
   ...importScreens,

@@ -26,7 +26,10 @@ function ExampleSheet() {
 function renderSheet(options = {}) {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   renderUi(<ExampleSheet />, options);
-  return { pressBack: () => act(async () => addListener.mock.lastCall[1]()) };
+  // Android calls the listeners, newest first, until one of them returns true.
+  const pressBack = () =>
+    act(async () => addListener.mock.calls.findLast(([, listener]) => listener()));
+  return { pressBack };
 }
 
 test.each([

@@ -37,7 +37,12 @@ export function PinPad({ canSubmit, isSubmitting, ...props }: PinPadProps): Reac
   }
 
   return (
-    <Row wrap gap={0} justify="space-between" style={[styles.pad, props.disabled && styles.dimmed]}>
+    <Row
+      wrap
+      gap={spacing.md}
+      justify="space-between"
+      style={[styles.pad, props.disabled && styles.dimmed]}
+    >
       {[...'123456789'].map(renderDigit)}
       <Touchable
         aria-label={t('pin.deleteDigit')}
@@ -66,7 +71,7 @@ export function PinPad({ canSubmit, isSubmitting, ...props }: PinPadProps): Reac
 }
 
 const styles = StyleSheet.create({
-  pad: { alignSelf: 'center', maxWidth: 296, rowGap: spacing.md, width: '100%' },
+  pad: { alignSelf: 'center', maxWidth: 296, width: '100%' },
   dimmed: { opacity: 0.4 },
   key: {
     alignItems: 'center',

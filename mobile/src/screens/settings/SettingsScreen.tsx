@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header, ListGroup, Screen, ScrollContent, TabHeader, Text } from '../../components';
-import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { useMember } from '../../hooks/useMember';
+import { AdministrationNotice } from '../properties/shared/AdministrationNotice';
 import { CompanySection } from './CompanySection';
 import { DataSection } from './DataSection';
 import { ProfileSection } from './ProfileSection';
@@ -16,7 +16,7 @@ function SettingsContent(): ReactElement {
   const { role } = useMember();
   return (
     <ScrollContent>
-      <OfflineBanner />
+      <AdministrationNotice />
       <ProfileSection />
       {role === 'foreman' && (
         <ListGroup>

@@ -13,11 +13,11 @@ import {
   Screen,
   ScrollContent,
 } from '../../components';
-import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { useIsLocked } from '../../hooks/team/useIsLocked';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { useFormat } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
+import { AdministrationNotice } from '../properties/shared/AdministrationNotice';
 import { ActivationButton } from './ActivationButton';
 import { RenewLinkRow, ResetPinRow } from './foremanRows';
 import { ChangeRoleRow, RenameRow, ResendInvitationRow } from './memberRows';
@@ -71,7 +71,7 @@ function MemberDetails({ member, properties }: MemberDetailsProps): ReactElement
   return (
     <Screen header={<Header title={t(`common:role.${member.role}`)} />}>
       <ScrollContent>
-        <OfflineBanner />
+        <AdministrationNotice />
         <MemberCard name={member.name} details={[member.email ?? t('signsInWithLink')]}>
           {!member.active && (
             <Badge tone="neutral" icon="account-off-outline" label={t('status.inactive')} />
