@@ -14,7 +14,7 @@ from sqlalchemy import (
     true,
     tuple_,
 )
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import col
 
 from app.models.enums import Role
@@ -119,5 +119,5 @@ def build_statement(entity: Entity, role: Role, *, is_full_load: bool) -> Execut
         func.string_agg(cast(func.row_to_json(api_row.table_valued()), Text), ",").label("rows"),
         func.count().label("row_count"),
         func.max(page.c.sort_revision).label("last_revision"),
-        array_agg(aggregate_order_by(page.c.sort_id, *descending))[1].label("last_id"),
+        func.array_agg(aggregate_order_by(page.c.sort_id, *descending))[1].label("last_id"),
     ).select_from(page.join(api_row, true()))
