@@ -47,7 +47,9 @@ def create_defect_chapters(
 def create_defect_group(document: Document, defect: ReportDefect) -> Group:
     canvas, labels = document.canvas, document.labels
     photos = labels.list_defect_photos(defect)
-    photo_rows = [create_photo_row(document, pair) for pair in layout.split_pairs(photos)]
+    photo_rows = [
+        create_photo_row(document, photos[index : index + 2]) for index in range(0, len(photos), 2)
+    ]
     width = DESCRIPTION_WIDTH if photos else CONTENT_WIDTH
     side_note = canvas.wrap_text(defect.note or "", layout.BODY, width)
     note_rows = []

@@ -21,9 +21,11 @@ def render_report_pdf(media_store: MediaStore, data: ReportData, viewer_url: str
         eyebrow = labels.translate("report.preview_title", title=eyebrow)
     title = f"{data.letterhead.property_name} · {eyebrow}"
     document = Document.open(media_store, data, title)
+    first_page, *further_areas = create_summary(document, data, eyebrow, viewer_url)
     groups = [
-        *create_summary(document, data, eyebrow, viewer_url),
-        *create_defect_chapters(document, data, starts_page=True),
+        first_page,
+        *further_areas,
+        *create_defect_chapters(document, data, starts_page=not further_areas),
         *layout.create_chapter(
             document.canvas,
             labels.translate("report.inspections"),

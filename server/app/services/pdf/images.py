@@ -23,7 +23,7 @@ ImageContents = Mapping[UUID, bytes]
 
 DOWNLOAD_THREAD_COUNT = 8
 # Keeps 120 photos with their signatures below 6 MB, even when all of them show carpet.
-MAX_PHOTO_BYTES = 42_000
+MAX_PHOTO_BYTES = 40_000
 PHOTO_RADIUS = 8
 PDF_RENDITION_BY_KIND = {
     MediaKind.PHOTO: Rendition.REPORT,

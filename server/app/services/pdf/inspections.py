@@ -1,5 +1,6 @@
 """An inspection: its ratings in two columns, and its signatures."""
 
+import math
 from collections.abc import Sequence
 
 from app.schemas.report_data import ReportInspection, ReportRating
@@ -25,10 +26,13 @@ BAND_PADDING = 9
 def create_inspection_group(document: Document, inspection: ReportInspection) -> Group:
     day = document.labels.format_short_date_time(inspection.completed_at)
     title = f"{inspection.area_name} · {day}"
+    # The checklist runs down the left column, then down the right one.
+    row_count = math.ceil(len(inspection.ratings) / 2)
+    rating_pairs = [inspection.ratings[index::row_count] for index in range(row_count)]
     blocks = [
         layout.create_bookmark(document.canvas, title, 1),
         create_heading(document, inspection),
-        *(create_rating_row(document, pair) for pair in layout.split_pairs(inspection.ratings)),
+        *(create_rating_row(document, pair) for pair in rating_pairs),
         create_signatures(document, inspection),
     ]
     return Group(blocks, continuation=create_continuation(document, title))

@@ -1,14 +1,11 @@
 """Distributes blocks of known height over pages. A block is never split."""
 
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass
-from typing import TypeVar
 
 from app.services import palette
 from app.services.pdf.canvas import PAGE_HEIGHT, PAGE_WIDTH, Box, Canvas, TextStyle, normalize_line
 from app.services.reports.labels import ReportLabels
-
-ItemT = TypeVar("ItemT")
 
 MARGIN = 44
 LEFT = MARGIN
@@ -47,10 +44,6 @@ class Group:
     @property
     def height(self) -> float:
         return sum(block.height for block in self.blocks)
-
-
-def split_pairs(items: Sequence[ItemT]) -> list[Sequence[ItemT]]:
-    return [items[index : index + 2] for index in range(0, len(items), 2)]
 
 
 def create_spacer(height: float) -> Block:

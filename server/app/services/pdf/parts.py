@@ -50,8 +50,9 @@ def create_letterhead(document: Document, head: Letterhead, eyebrow: str) -> Blo
     is_short = canvas.measure_text(head.property_name, layout.TITLE) <= PROPERTY_COLUMN_WIDTH
     title_style = layout.TITLE if is_short else LONG_TITLE
     title = canvas.wrap_name(head.property_name, title_style, PROPERTY_COLUMN_WIDTH)
-    address_text = ", ".join(line for line in head.address_text.splitlines() if line.strip())
-    address = canvas.wrap_name(address_text, layout.SECONDARY, PROPERTY_COLUMN_WIDTH, max_lines=3)
+    address = canvas.wrap_name(
+        head.address_text, layout.SECONDARY, PROPERTY_COLUMN_WIDTH, max_lines=3
+    )
     company = canvas.wrap_name(head.company_name, layout.BODY_BOLD, COMPANY_COLUMN_WIDTH)
     logo_width, logo_height = fit_image(head.logo, *LOGO_LIMITS) if head.logo else (0, 0)
     company_top = logo_height + 5 if head.logo else 0

@@ -54,7 +54,7 @@ def load_findings(
             company_name=company.name,
             logo=create_image(media[company.logo_key]) if company.logo_key else None,
             property_name=property_.name,
-            address_text=property_.address_text,
+            address_text=", ".join(filter(str.strip, property_.address_text.splitlines())),
         ),
         created_at=now,
         rate=compute_inspections_rate(inspections),

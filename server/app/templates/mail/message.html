@@ -36,8 +36,8 @@
     <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="table-layout:fixed;margin-bottom:{{ 24 if loop.last else 8 }}px"><tr>
       {% for figure in figures %}
       {% if not loop.first %}<td width="8"></td>{% endif %}
-      <td valign="top" style="padding:12px 16px;border-radius:12px;background:{{ palette.BACKGROUND }}">
-        <div style="font-size:22px;line-height:28px;font-weight:700">{{ figure.value }}</div>
+      <td valign="top" style="padding:12px;border-radius:12px;background:{{ palette.BACKGROUND }}">
+        <div style="font-size:20px;line-height:28px;font-weight:700">{{ figure.value }}</div>
         <div style="{{ secondary }}">{{ figure.label }}</div>
       </td>
       {% endfor %}

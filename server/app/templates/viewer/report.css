@@ -8,7 +8,7 @@ footer { padding: 16px 0 32px; text-align: center; }
 
 header { padding: 20px 0 56px; border-radius: 0 0 20px 20px; background: var(--header); color: #fff; }
 header .column { display: flex; flex-wrap: wrap; gap: 16px; align-items: end; }
-header h1 { margin: 2px 0; font-size: clamp(1.75rem, 5vw, 2.25rem); }
+header h1 { margin: 2px 0; font-size: clamp(1.5rem, 5vw, 2.25rem); }
 header .heading { flex: 1 1 340px; }
 header .button { background: #fff; color: {{ palette.PRIMARY }}; }
 header .button svg { stroke: currentColor; stroke-width: 2; }
@@ -51,12 +51,12 @@ main.column { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; m
 .badge.success { background: var(--success-tint); color: var(--success); }
 .badge.primary { background: var(--primary-tint); color: var(--primary); }
 .badge.warning { background: var(--warning-tint); color: var(--warning); }
-figcaption { margin-top: 4px; }
+figcaption.secondary { margin-top: 4px; font-size: .8125rem; }
 figure > button { cursor: zoom-in; }
 .photo { position: relative; display: block; }
 .photo img { display: block; width: 100%; height: auto; border-radius: 12px; background: var(--divider); }
 .photo svg { position: absolute; inset: 0; }
-[popover] { width: 100%; height: 100%; padding: 0; border: 0; background: #000000f2; color: #fff; }
+[popover] { width: 100%; height: 100%; padding: 0; border: 0; background: #000; color: #fff; }
 [popover] button { display: grid; gap: 12px; place-content: center; justify-items: center; height: 100%; outline: 0; cursor: zoom-out; }
 [popover] .photo { width: min(100vw, (100dvh - 120px) * var(--ratio)); }
 [popover] .photo img { border-radius: 0; background: none; }
