@@ -17,7 +17,6 @@ const FADE_DURATION_MS = 150;
 
 interface FullScreenOverlayProps {
   title: string;
-  actions?: ReactNode;
   footer?: ReactNode;
   onClose: () => void;
   /** Receives the size of the space between the header and the footer. */
@@ -56,7 +55,6 @@ export function FullScreenOverlay(props: FullScreenOverlayProps): ReactElement {
             <Text variant="section" role="heading" numberOfLines={2} style={styles.fill}>
               {title}
             </Text>
-            {props.actions}
           </Row>
           <View
             testID="photo-bounds"
@@ -73,7 +71,7 @@ export function FullScreenOverlay(props: FullScreenOverlayProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, padding: spacing.xs },
+  header: { minHeight: 64, padding: spacing.xs, paddingRight: spacing.lg },
   fill: { flex: 1 },
   body: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_PHOTO_COUNT } from '../../domain/limits';
 import type { Photo } from '../../domain/photos';
 import { radius, spacing, touchTarget, useAppTheme } from '../../theme';
+import { useConfirm } from '../ConfirmProvider';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -66,8 +67,16 @@ export function PhotoGrid({
   onRemove,
   onEdit,
 }: PhotoGridProps): ReactElement {
-  const { t } = useTranslation('photos');
+  const { t } = useTranslation(['photos', 'common']);
+  const confirm = useConfirm();
   const [galleryIndex, setGalleryIndex] = useState<number | null>(null);
+
+  async function confirmRemoval(key: string, number: number): Promise<void> {
+    const title = t('removeQuestion', { number });
+    if (await confirm({ title, confirmLabel: t('common:remove'), destructive: true }))
+      onRemove?.(key);
+  }
+
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => {
@@ -89,7 +98,7 @@ export function PhotoGrid({
             {onRemove && (
               <Touchable
                 aria-label={t('remove', position)}
-                onPress={() => onRemove(photo.key)}
+                onPress={() => confirmRemoval(photo.key, position.number)}
                 style={styles.removeButton}
               >
                 <CornerIcon name="close" />

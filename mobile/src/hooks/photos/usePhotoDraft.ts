@@ -13,7 +13,15 @@ import {
 import { useAdapters } from '../../providers/AdaptersProvider';
 import { useCommands } from '../useCommands';
 import { useDraft } from '../useDraft';
-import { PENDING_CAPTURE_KEY, type DraftRoute, type PendingCapture } from './useRecoveredCapture';
+import { useDraftPhoto } from '../useDraftPhoto';
+
+/** The route that shows a draft again after Android has ended the app behind the camera. */
+export interface DraftRoute {
+  name: string;
+  params: object;
+}
+
+export type StoredPhotoDraft = PhotoDraft & { returnTo: DraftRoute };
 
 export type CaptureProblem = 'permission' | 'photo' | 'storage';
 
@@ -43,6 +51,7 @@ export function usePhotoDraft(draftKey: string, options: PhotoDraftOptions): Pho
   const { initial = EMPTY_PHOTO_DRAFT, returnTo } = options;
   const { camera } = useAdapters();
   const commands = useCommands();
+  const takeDraftPhoto = useDraftPhoto();
   const stored = useDraft<PhotoDraft>(draftKey);
   const [edited, setEdited] = useState<PhotoDraft | null>(null);
   // Includes the edits that were made while a photo was being processed.
@@ -51,14 +60,14 @@ export function usePhotoDraft(draftKey: string, options: PhotoDraftOptions): Pho
   const [problem, setProblem] = useState<CaptureProblem | null>(null);
 
   const getLatest = (): PhotoDraft => editedRef.current ?? stored.data ?? initial;
+  const save = (draft: PhotoDraft): Promise<void> =>
+    commands.saveDraft(draftKey, { ...draft, returnTo } satisfies StoredPhotoDraft);
 
   async function update(draft: PhotoDraft): Promise<void> {
     editedRef.current = draft;
     setEdited(draft);
     try {
-      await (isSameDraft(draft, initial)
-        ? commands.deleteDraft(draftKey)
-        : commands.saveDraft(draftKey, draft));
+      await (isSameDraft(draft, initial) ? commands.deleteDraft(draftKey) : save(draft));
       setProblem((current) => (current === 'storage' ? null : current));
     } catch {
       setProblem('storage');
@@ -67,15 +76,10 @@ export function usePhotoDraft(draftKey: string, options: PhotoDraftOptions): Pho
 
   async function capture(): Promise<void> {
     if ((await camera.requestPermission()) !== 'granted') return setProblem('permission');
-    const pendingCapture: PendingCapture = { draftKey, draft: getLatest(), returnTo };
-    await commands.saveDraft(PENDING_CAPTURE_KEY, pendingCapture);
-    try {
-      const photo = await camera.takePhoto();
-      const key = photo && (await commands.importMedia(photo.uri, 'photo'));
-      if (key) await update(addPhoto(getLatest(), key));
-    } finally {
-      await commands.deleteDraft(PENDING_CAPTURE_KEY);
-    }
+    editedRef.current = getLatest();
+    await save(editedRef.current);
+    const key = await takeDraftPhoto(draftKey);
+    if (key) editedRef.current = addPhoto(getLatest(), key);
   }
 
   async function takePhoto(): Promise<void> {
@@ -83,6 +87,8 @@ export function usePhotoDraft(draftKey: string, options: PhotoDraftOptions): Pho
     setIsCapturing(true);
     setProblem(null);
     await capture().catch(() => setProblem('photo'));
+    // After a cancelled camera, this deletes a draft that was saved only for the capture.
+    await update(getLatest());
     setIsCapturing(false);
   }
 

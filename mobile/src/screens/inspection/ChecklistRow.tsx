@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   Column,
@@ -16,6 +16,9 @@ import type { ChecklistEntry } from '../../storage/queries/inspection';
 import { spacing, touchTarget } from '../../theme';
 import { DefectPreview } from './DefectPreview';
 import { RatingToggle } from './RatingToggle';
+
+/** An estimate for the label's typeface, in points. */
+const CHARACTER_WIDTH = 8.6;
 
 /** Each has to keep its identity between renders, so that a rating renders only its own row. */
 export interface ChecklistActions {
@@ -85,26 +88,38 @@ function PointLabel({
   );
 }
 
+/** Reserves the width of the longest word, so that the toggles wrap before a word breaks. */
+function useLabelBasis(label: string): number {
+  const { fontScale } = useWindowDimensions();
+  const characterCount = Math.max(...label.split(/[\s-]/).map((word) => word.length));
+  return characterCount * CHARACTER_WIDTH * fontScale;
+}
+
 export const ChecklistRow = memo(function ChecklistRow(props: ChecklistRowProps): ReactElement {
   const { entry, position, isHighlighted, onRateOk, onOpenDefect } = props;
   const { label, rating } = entry;
+  const flexBasis = useLabelBasis(label);
   return (
     <GroupItem position={position} tone={isHighlighted ? 'primary' : undefined}>
       <Column gap={spacing.sm} style={styles.row}>
-        <Row>
-          <PointLabel {...props} />
-          <RatingToggle
-            result="ok"
-            pointLabel={label}
-            isSelected={rating?.result === 'ok'}
-            onPress={() => onRateOk(entry)}
-          />
-          <RatingToggle
-            result="deficient"
-            pointLabel={label}
-            isSelected={rating?.result === 'deficient'}
-            onPress={() => onOpenDefect(entry)}
-          />
+        <Row wrap justify="flex-end">
+          <View style={[styles.labelCell, { flexBasis }]}>
+            <PointLabel {...props} />
+          </View>
+          <Row>
+            <RatingToggle
+              result="ok"
+              pointLabel={label}
+              isSelected={rating?.result === 'ok'}
+              onPress={() => onRateOk(entry)}
+            />
+            <RatingToggle
+              result="deficient"
+              pointLabel={label}
+              isSelected={rating?.result === 'deficient'}
+              onPress={() => onOpenDefect(entry)}
+            />
+          </Row>
         </Row>
         {rating?.result === 'deficient' && (
           <DefectPreview defect={rating} pointLabel={label} onPress={() => onOpenDefect(entry)} />
@@ -116,5 +131,6 @@ export const ChecklistRow = memo(function ChecklistRow(props: ChecklistRowProps)
 
 const styles = StyleSheet.create({
   row: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: 9 },
-  label: { flex: 1, justifyContent: 'center', minHeight: touchTarget.main },
+  labelCell: { flexGrow: 1, flexShrink: 1 },
+  label: { justifyContent: 'center', minHeight: touchTarget.minimum },
 });

@@ -59,7 +59,9 @@ export function InspectionScreen({ route, navigation }: InspectionScreenProps): 
   const ended = useEndedInspection(query.data);
 
   if (query.data && query.data.entries.length > 0 && !ended) {
-    return <Checklist key={areaId} checklist={query.data} initialDefectPointId={defectPointId} />;
+    return (
+      <Checklist key={defectPointId} checklist={query.data} initialDefectPointId={defectPointId} />
+    );
   }
 
   function renderNotice(isAreaAvailable: boolean): ReactElement {

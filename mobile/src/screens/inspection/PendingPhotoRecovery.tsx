@@ -1,14 +1,15 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useRecoveredCapture } from '../../hooks/photos/useRecoveredCapture';
+import type { StoredPhotoDraft } from '../../hooks/photos/usePhotoDraft';
+import { useInterruptedDraft } from '../../hooks/useInterruptedDraft';
 
 /** Reopens the draft whose camera was open when Android ended the app. */
 export function PendingPhotoRecovery(): null {
   const navigation = useNavigation();
-  const route = useRecoveredCapture();
+  const returnTo = useInterruptedDraft<StoredPhotoDraft>()?.value.returnTo;
   useEffect(() => {
-    if (route) navigation.dispatch(CommonActions.navigate(route.name, route.params));
-  }, [navigation, route]);
+    if (returnTo) navigation.dispatch(CommonActions.navigate(returnTo.name, returnTo.params));
+  }, [navigation, returnTo]);
   return null;
 }

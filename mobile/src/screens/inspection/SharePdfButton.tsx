@@ -11,7 +11,7 @@ export function SharePdfButton({ inspection }: Pick<InspectionResult, 'inspectio
   const pdf = usePdfShare();
   return (
     <Button
-      variant="outlined"
+      variant={inspection.isPending ? 'muted' : 'outlined'}
       icon="share-variant-outline"
       label={t('pdf.share')}
       disabled={inspection.isPending}

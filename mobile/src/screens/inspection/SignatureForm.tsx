@@ -1,5 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { Screen, ScrollContent, useAppForm, useToast, validateWith } from '../../components';
@@ -43,6 +44,7 @@ export function SignatureForm(props: SignatureFormProps): ReactElement {
   const schema = useSignatureSchema();
   const [defaultValues] = useState(props.initialValues);
   const [isDrawing, setIsDrawing] = useState(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const showFailure = (): void => showToast({ tone: 'error', message: t('saveFailed') });
 
   const form = useAppForm({
@@ -55,7 +57,12 @@ export function SignatureForm(props: SignatureFormProps): ReactElement {
       if (managerSignature)
         await props.onComplete({ managerSignature, ...contact }).catch(showFailure);
     },
-    onSubmitInvalid: () => haptics.play('error'),
+    onSubmitInvalid: ({ value }) => {
+      haptics.play('error');
+      // On a small phone, only one of the two pads is in view.
+      if (value.managerSignature) scrollRef.current?.scrollToEnd();
+      else scrollRef.current?.scrollTo({ y: 0 });
+    },
   });
 
   const footer = (
@@ -66,7 +73,7 @@ export function SignatureForm(props: SignatureFormProps): ReactElement {
 
   return (
     <Screen header={props.header} footer={footer}>
-      <ScrollContent scrollEnabled={!isDrawing}>
+      <ScrollContent ref={scrollRef} scrollEnabled={!isDrawing}>
         {props.children}
         <form.AppField name="managerSignature">
           {(field) => (
