@@ -6,6 +6,7 @@ export interface UninspectedArea {
   propertyId: string;
   name: string;
   kind: AreaKind;
+  sortIndex: number;
   /** Without points the area is not due; it needs a checklist first. */
   hasPoints: boolean;
   /** These three describe the latest completed inspection, and are null without one. */

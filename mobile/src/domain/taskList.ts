@@ -11,6 +11,10 @@ export interface TaskSummary extends Omit<
   isPending?: boolean;
 }
 
+export function formatLocation(task: Pick<Task, 'propertyName' | 'areaName'>): string {
+  return `${task.propertyName} · ${task.areaName}`;
+}
+
 export function matchesFilter(task: TaskSummary, filter: TaskFilter, today: string): boolean {
   switch (filter) {
     case 'open':

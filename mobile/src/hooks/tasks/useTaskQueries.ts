@@ -8,13 +8,21 @@ import { fetchApprovedTasks, fetchTask } from '../../api/tasks';
 import type { Task } from '../../api/types';
 import type { TaskSummary } from '../../domain/taskList';
 import { getTask } from '../../storage/queries/common';
-import { listReviewQueue, listTasks } from '../../storage/queries/tasks';
+import {
+  listApprovedTasks,
+  listReviewQueue,
+  listUnfinishedTasks,
+} from '../../storage/queries/tasks';
 import { useApiClient } from '../useApiClient';
 import { useLiveQuery } from '../useLiveQuery';
 import { useOnlineQuery } from '../useOnlineQuery';
 
-export function useTasks(): UseQueryResult<TaskSummary[]> {
-  return useLiveQuery(['tasks'], listTasks);
+export function useUnfinishedTasks(): UseQueryResult<TaskSummary[]> {
+  return useLiveQuery(['unfinishedTasks'], listUnfinishedTasks);
+}
+
+export function useLocalApprovedTasks(isEnabled: boolean): UseQueryResult<TaskSummary[]> {
+  return useLiveQuery(['approvedTasks'], listApprovedTasks, { enabled: isEnabled });
 }
 
 export function useReviewQueue(): string[] {
@@ -32,7 +40,7 @@ export function useTask(taskId: string): UseQueryResult<Task | null> {
 }
 
 /** The server's approved tasks, of which the phone keeps only the current month's. */
-export function useApprovedTasks(isEnabled: boolean): UseInfiniteQueryResult<Task[]> {
+export function useApprovedTaskPages(isEnabled: boolean): UseInfiniteQueryResult<Task[]> {
   const client = useApiClient();
   return useInfiniteQuery({
     queryKey: ['approvedTasks'],

@@ -6,7 +6,7 @@ import { ListGroup, ListRow, ProgressRing } from '../../components';
 import { computeComplianceRate } from '../../domain/compliance';
 import { useFormat } from '../../i18n';
 
-const RING_SIZE = 60;
+const RING_SIZE = 72;
 
 export function CompanyFigures({ insights }: { insights: CompanyInsights }): ReactElement {
   const { t } = useTranslation('insights');

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconTile, ListGroup, ListRow, ScrollContent } from '../../components';
+import { EmptyState, IconRow, ListGroup, ScrollContent } from '../../components';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { useMember } from '../../hooks/useMember';
 import { useSyncNow } from '../../hooks/useSyncNow';
@@ -33,11 +33,11 @@ function FirstPropertyPrompt(): ReactElement {
       />
       <ListGroup>
         {NEXT_STEPS.map(({ name, icon }) => (
-          <ListRow
+          <IconRow
             key={name}
             title={t(`setup.${name}.title`)}
             subtitle={t(`setup.${name}.hint`)}
-            leading={<IconTile icon={icon} />}
+            icon={icon}
           />
         ))}
       </ListGroup>

@@ -2,13 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Task } from '../../api/types';
-import { Banner, Button, Sheet, Text, TextField } from '../../components';
+import { Banner, Button, ErrorBanner, Sheet, Text, TextField } from '../../components';
 import { CaptureProblemBanner, PhotoGrid } from '../../components/photos';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { toPhotos, type PhotoDraft } from '../../domain/photos';
 import type { PhotoDraftEditor } from '../../hooks/photos/usePhotoDraft';
 import { useCommands } from '../../hooks/useCommands';
-import { useErrorMessage } from '../../i18n';
 
 interface ReportDoneSheetProps {
   task: Task;
@@ -23,9 +22,8 @@ export function ReportDoneSheet(props: ReportDoneSheetProps): ReactElement {
   const { task, draft, editor } = props;
   const { t } = useTranslation('tasks');
   const commands = useCommands();
-  const getErrorMessage = useErrorMessage();
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const [saveError, setSaveError] = useState<string | null>(null);
+  const [saveError, setSaveError] = useState<unknown>(null);
   const hasPhoto = draft.photoKeys.length > 0;
 
   async function submitReport(): Promise<void> {
@@ -36,7 +34,7 @@ export function ReportDoneSheet(props: ReportDoneSheetProps): ReactElement {
       await commands.reportTaskDone(task, { photoKeys: draft.photoKeys, note });
       props.onReported();
     } catch (error) {
-      setSaveError(getErrorMessage(error));
+      setSaveError(error);
     }
   }
 
@@ -68,7 +66,7 @@ export function ReportDoneSheet(props: ReportDoneSheetProps): ReactElement {
         maxLength={MAX_NOTE_LENGTH}
         onChangeText={editor.setNote}
       />
-      {saveError ? <Banner tone="error" message={saveError} /> : null}
+      <ErrorBanner error={saveError} />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { Task } from '../../api/types';
 import { Button, Row, useToast } from '../../components';
@@ -7,6 +8,9 @@ import { useCommands } from '../../hooks/useCommands';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { useErrorMessage } from '../../i18n';
 import { ReturnSheet } from './ReturnSheet';
+
+/** In points at font scale 1. Below it, the German labels fit only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 360;
 
 interface ReviewActionsProps {
   task: Task;
@@ -21,6 +25,8 @@ export function ReviewActions({ task, onReviewed }: ReviewActionsProps): ReactEl
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const [isReturning, setIsReturning] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   const label = task.pointLabel;
 
   async function approveTask(): Promise<void> {
@@ -44,14 +50,14 @@ export function ReviewActions({ task, onReviewed }: ReviewActionsProps): ReactEl
       <Button
         flex
         variant="outlined"
-        icon="undo-variant"
+        icon={hasIcons ? 'undo-variant' : undefined}
         label={t('review.return')}
         onPress={guardWrite(() => setIsReturning(true))}
       />
       <Button
         flex
         tone="success"
-        icon="check"
+        icon={hasIcons ? 'check' : undefined}
         label={t('review.approve')}
         onPress={guardWrite(approveTask)}
       />

@@ -1,35 +1,22 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Column,
-  EmptyState,
-  FilterChips,
-  matchesSearch,
-  SearchField,
-} from '../../components';
+import { Banner, Column, EmptyState, FilterChips, SearchField } from '../../components';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
-import {
-  matchesFilter,
-  mergeTasks,
-  type TaskFilter,
-  type TaskSummary,
-} from '../../domain/taskList';
-import { useApprovedTasks } from '../../hooks/tasks/useTaskQueries';
+import type { TaskFilter, TaskSummary } from '../../domain/taskList';
 import { useMember } from '../../hooks/useMember';
-import { useToday } from '../../hooks/useToday';
 import { TrialBanner } from '../settings/TrialBanner';
 import { OlderTasksFooter } from './OlderTasksFooter';
 import type { TasksTabParams } from './routes';
 import { TaskList } from './TaskList';
+import { useTaskSelection } from './useTaskSelection';
 
 const FOREMAN_FILTERS = ['open', 'inReview', 'done'] as const;
 const MANAGER_FILTERS = ['inReview', 'overdue', 'unassigned', 'open', 'done'] as const;
 const SEARCH_THRESHOLD = 10;
 
 interface TaskBrowserProps {
-  localTasks: TaskSummary[];
+  unfinishedTasks: TaskSummary[];
   params: TasksTabParams;
   onParamsChange: (params: TasksTabParams) => void;
 }
@@ -60,39 +47,27 @@ function NoTasks(props: { filter: TaskFilter; onShowOpen?: () => void }): ReactE
 }
 
 /** The task list with its filters. */
-export function TaskBrowser({
-  localTasks,
-  params,
-  onParamsChange,
-}: TaskBrowserProps): ReactElement {
+export function TaskBrowser(props: TaskBrowserProps): ReactElement {
+  const { unfinishedTasks, onParamsChange } = props;
   const { t } = useTranslation(['tasks', 'common']);
-  const today = useToday();
   const isForeman = useMember().role === 'foreman';
   const filters = isForeman ? FOREMAN_FILTERS : MANAGER_FILTERS;
-  const { filter = filters[0], areaId } = params;
-  const isHistory = filter === 'done';
-  const approvedTasks = useApprovedTasks(isHistory);
-  const [search, setSearch] = useState('');
+  const { filter = filters[0], areaId } = props.params;
+  const selection = useTaskSelection(unfinishedTasks, filter, areaId);
+  const { countTasks, olderPages, search } = selection;
 
-  const tasks = mergeTasks(localTasks, approvedTasks.data ?? []).filter(
-    (task) => !areaId || task.areaId === areaId,
-  );
-  const selectTasks = (value: TaskFilter): TaskSummary[] =>
-    tasks.filter((task) => matchesFilter(task, value, today));
-  const selected = selectTasks(filter);
   const options = filters.map((value) => ({
     value,
     label: isForeman && value === 'inReview' ? t('status.inReview') : t(`filter.${value}`),
-    count: value === 'done' ? undefined : selectTasks(value).length,
+    count: value === 'done' ? undefined : countTasks(value),
   }));
-
   const header = (
     <Column>
       <TrialBanner />
       <OfflineBanner />
       {areaId ? (
         <AreaBanner
-          areaName={tasks[0]?.areaName}
+          areaName={unfinishedTasks.find((task) => task.areaId === areaId)?.areaName}
           onClear={() => onParamsChange({ areaId: undefined })}
         />
       ) : null}
@@ -101,28 +76,27 @@ export function TaskBrowser({
         value={filter}
         onChange={(value) => onParamsChange({ filter: value })}
       />
-      {(search !== '' || selected.length > SEARCH_THRESHOLD) && (
-        <SearchField value={search} onChangeText={setSearch} placeholder={t('search')} />
+      {(search !== '' || countTasks(filter) > SEARCH_THRESHOLD) && (
+        <SearchField value={search} onChangeText={selection.setSearch} placeholder={t('search')} />
       )}
     </Column>
   );
-  const showOpen = (): void => onParamsChange({ filter: 'open' });
-  const emptyState =
-    search === '' ? (
-      <NoTasks filter={filter} onShowOpen={selectTasks('open').length > 0 ? showOpen : undefined} />
-    ) : (
-      <EmptyState icon="magnify" title={t('common:noResults')} />
-    );
-  const isIncomplete = isHistory && (!approvedTasks.isSuccess || approvedTasks.hasNextPage);
+
+  function renderEmptyState(): ReactElement | null {
+    if (olderPages && (!olderPages.isSuccess || olderPages.hasNextPage)) return null;
+    if (search !== '') return <EmptyState icon="magnify" title={t('common:noResults')} />;
+    const showOpen = (): void => onParamsChange({ filter: 'open' });
+    return <NoTasks filter={filter} onShowOpen={countTasks('open') > 0 ? showOpen : undefined} />;
+  }
+
   return (
     <TaskList
-      tasks={selected.filter((task) =>
-        matchesSearch(search, task.pointLabel, task.areaName, task.propertyName, task.note),
-      )}
-      grouping={isHistory ? 'approvalMonth' : 'property'}
+      tasks={selection.tasks}
+      grouping={filter === 'done' ? 'approvalMonth' : 'property'}
+      scrollKey={selection.key}
       header={header}
-      footer={isHistory ? <OlderTasksFooter query={approvedTasks} /> : null}
-      emptyState={isIncomplete ? null : emptyState}
+      footer={olderPages && <OlderTasksFooter query={olderPages} />}
+      emptyState={renderEmptyState()}
     />
   );
 }

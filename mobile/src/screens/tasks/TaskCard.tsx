@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Column, Row, Text } from '../../components';
 import { toPhotos } from '../../domain/photos';
-import type { TaskSummary } from '../../domain/taskList';
+import { formatLocation, type TaskSummary } from '../../domain/taskList';
 import { needsRework } from '../../domain/taskStatus';
 import { radius, spacing, useAppTheme } from '../../theme';
 import { TaskBadges } from './TaskBadges';
@@ -34,9 +34,7 @@ export const TaskCard = memo(function TaskCard({ task }: { task: TaskSummary }):
               {task.pointLabel}
             </Text>
             <Text variant="secondary" numberOfLines={2}>
-              {task.status === 'approved'
-                ? `${task.propertyName} · ${task.areaName}`
-                : task.areaName}
+              {task.status === 'approved' ? formatLocation(task) : task.areaName}
             </Text>
           </View>
           <TaskBadges task={task} />

@@ -14,6 +14,7 @@ import {
   Text,
   type MenuItem,
 } from '../../components';
+import { formatLocation } from '../../domain/taskList';
 import { needsRework } from '../../domain/taskStatus';
 import { useMember } from '../../hooks/useMember';
 import { AssignAction } from './AssignAction';
@@ -58,7 +59,7 @@ export function TaskDetail({ task }: { task: Task }): ReactElement {
   const header = (
     <Header
       title={task.pointLabel}
-      subtitle={`${task.propertyName} · ${task.areaName}`}
+      subtitle={formatLocation(task)}
       actions={isManager && <TaskMenu task={task} />}
     />
   );

@@ -4,11 +4,15 @@ import { View } from 'react-native';
 
 import type { Task } from '../../api/types';
 import { Card, Row, Text } from '../../components';
+import { formatLocation } from '../../domain/taskList';
 import { needsRework } from '../../domain/taskStatus';
 import { useMember } from '../../hooks/useMember';
 import { useMembers } from '../../hooks/useMembers';
 import { useFormat } from '../../i18n';
 import { spacing } from '../../theme';
+
+/** Longer texts are repeated here, because the header of a narrow phone cuts them off. */
+const MAX_HEADER_TEXT_LENGTH = 30;
 
 function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -25,10 +29,17 @@ export function TaskFacts({ task }: { task: Task }): ReactElement | null {
   const format = useFormat();
   const isOwnTask = useMember().id === task.foremanId;
   const foreman = useMembers().data?.find((member) => member.id === task.foremanId);
-  if (!task.note && !needsRework(task)) return null;
+  const facts = [
+    { label: t('detail.point'), value: task.pointLabel },
+    { label: t('detail.location'), value: formatLocation(task) },
+  ].filter(({ value }) => value.length > MAX_HEADER_TEXT_LENGTH);
+  if (task.note) facts.unshift({ label: t('detail.note'), value: task.note });
+  if (facts.length === 0 && !needsRework(task)) return null;
   return (
     <Card>
-      {task.note ? <Fact label={t('detail.note')} value={task.note} /> : null}
+      {facts.map((fact) => (
+        <Fact key={fact.label} {...fact} />
+      ))}
       {needsRework(task) && (
         <Row wrap gap={spacing.md} justify="space-between">
           <Fact label={t('detail.deadline')} value={format.longWeekdayDate(task.dueDate)} />

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { List, Text } from '../../components';
@@ -16,6 +17,8 @@ interface Heading {
 interface TaskListProps {
   tasks: TaskSummary[];
   grouping: 'property' | 'approvalMonth';
+  /** The list scrolls to its top when this changes. */
+  scrollKey: string;
   header: ReactElement;
   footer: ReactElement | null;
   emptyState: ReactElement | null;
@@ -35,9 +38,14 @@ function renderItem({ item }: { item: Heading | TaskSummary }): ReactElement {
   );
 }
 
-export function TaskList({ tasks, grouping, ...slots }: TaskListProps): ReactElement {
+export function TaskList({ tasks, grouping, scrollKey, ...slots }: TaskListProps): ReactElement {
   const format = useFormat();
   const syncNow = useSyncNow();
+  const listRef = useRef<FlashListRef<Heading | TaskSummary>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollKey]);
+
   const isByProperty = grouping === 'property';
   const groups = isByProperty ? groupByProperty(tasks) : groupByApprovalMonth(tasks);
   const items = [...groups].flatMap(([id, group]) => [
@@ -46,6 +54,7 @@ export function TaskList({ tasks, grouping, ...slots }: TaskListProps): ReactEle
   ]);
   return (
     <List
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.id}
       getItemType={(item) => ('title' in item ? 'heading' : 'task')}

@@ -5,12 +5,15 @@ import { StyleSheet } from 'react-native';
 import type { Task } from '../../api/types';
 import { Column, Icon, Row, Text, Touchable } from '../../components';
 import { PhotoGallery } from '../../components/photos';
+import { countDaysBetween, getBerlinDate } from '../../domain/calendar';
 import { toPhotos, type Photo } from '../../domain/photos';
 import { needsRework } from '../../domain/taskStatus';
+import { useToday } from '../../hooks/useToday';
 import { useFormat } from '../../i18n';
 import { radius, spacing, useAppTheme } from '../../theme';
 import { TaskPhoto } from './TaskPhoto';
 
+const DAYS_PER_WEEK = 7;
 const SINGLE_ASPECT_RATIO = 4 / 3;
 const PAIR_ASPECT_RATIO = 4 / 5;
 
@@ -35,6 +38,7 @@ function PhotoPanel({
   const { colors } = useAppTheme();
   const format = useFormat();
   const [isGalleryOpen, setIsGalleryOpen] = useState(false);
+  const isRecent = countDaysBetween(getBerlinDate(takenAt), useToday()) < DAYS_PER_WEEK;
   const picture = <TaskPhoto photo={photos[0]} rendition="full" style={{ aspectRatio }} />;
   return (
     <Column gap={spacing.sm} flex>
@@ -61,7 +65,8 @@ function PhotoPanel({
         </Touchable>
       )}
       <Text variant="secondary">
-        <Text variant="label">{label}</Text> {format.weekdayTime(takenAt)}
+        <Text variant="label">{label}</Text>{' '}
+        {isRecent ? format.weekdayTime(takenAt) : format.date(takenAt)}
       </Text>
       {isGalleryOpen && (
         <PhotoGallery

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { HeaderBand, QueryView, Screen, TabHeader } from '../../components';
 import { SyncButton } from '../../components/sync/SyncButton';
 import { needsRework } from '../../domain/taskStatus';
-import { useTasks } from '../../hooks/tasks/useTaskQueries';
+import { useUnfinishedTasks } from '../../hooks/tasks/useTaskQueries';
 import { useMember } from '../../hooks/useMember';
 import { useToday } from '../../hooks/useToday';
 import { useFormat } from '../../i18n';
@@ -33,7 +33,7 @@ function ForemanHeader({ openCount }: { openCount: number | undefined }): ReactE
 
 export function TasksScreen({ route, navigation }: TabScreenProps<'Tasks'>): ReactElement {
   const { t } = useTranslation('tasks');
-  const query = useTasks();
+  const query = useUnfinishedTasks();
   const header =
     useMember().role === 'foreman' ? (
       <ForemanHeader openCount={query.data?.filter(needsRework).length} />
@@ -45,7 +45,7 @@ export function TasksScreen({ route, navigation }: TabScreenProps<'Tasks'>): Rea
       <QueryView query={query} skeleton={<TaskListSkeleton />}>
         {(tasks) => (
           <TaskBrowser
-            localTasks={tasks}
+            unfinishedTasks={tasks}
             params={route.params ?? {}}
             onParamsChange={navigation.setParams}
           />

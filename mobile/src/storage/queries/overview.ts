@@ -9,10 +9,11 @@ import type {
 import type { Reader } from '../database';
 import { listHolidayDates } from './common';
 
-// CROSS JOIN fixes the join order, so that areas are read by index in their sort order.
-const ACTIVE_AREAS = `properties CROSS JOIN areas
-  ON areas.propertyId = properties.id AND areas.active = 1 AND properties.active = 1`;
-const HAS_POINTS = 'EXISTS (SELECT 1 FROM points WHERE areaId = areas.id AND points.active = 1)';
+interface AreaCoverage {
+  areaCount: number;
+  inspectedCount: number;
+  uninspectedAreasJson: UninspectedArea[];
+}
 
 function listProperties(reader: Reader): Promise<OverviewProperty[]> {
   return reader.getAll(
@@ -22,25 +23,33 @@ function listProperties(reader: Reader): Promise<OverviewProperty[]> {
   );
 }
 
-function listUninspectedAreas(reader: Reader, monthStart: string): Promise<UninspectedArea[]> {
-  return reader.getAll(
-    `SELECT areas.id, areas.propertyId, areas.name, areas.kind, ${HAS_POINTS} AS hasPoints,
-       latest.completedAt, latest.okCount, latest.deficientCount
-     FROM ${ACTIVE_AREAS}
-     LEFT JOIN inspections AS latest ON latest.rowid = (
-       SELECT rowid FROM inspections WHERE areaId = areas.id AND status = 'completed'
-       ORDER BY completedAt DESC LIMIT 1)
-     WHERE latest.completedAt IS NULL OR latest.completedAt < ?
-     ORDER BY areas.sortIndex`,
+/**
+ * One pass over the active areas. SQLite builds the list as JSON, because reading thousands of rows
+ * cell by cell takes longer than the query.
+ */
+async function getAreaCoverage(reader: Reader, monthStart: string): Promise<AreaCoverage> {
+  const coverage = await reader.getFirst<AreaCoverage>(
+    `WITH activeAreas AS MATERIALIZED (
+       SELECT areas.id, areas.propertyId, areas.name, kind, sortIndex, completedAt, okCount,
+         deficientCount, ifnull(completedAt >= ?, 0) AS isInspected,
+         EXISTS (SELECT 1 FROM points WHERE areaId = areas.id AND points.active = 1) AS hasPoints
+       FROM properties
+       CROSS JOIN areas ON areas.propertyId = properties.id AND areas.active = 1
+       LEFT JOIN inspections AS latest ON latest.rowid = (
+         SELECT rowid FROM inspections WHERE areaId = areas.id AND status = 'completed'
+         ORDER BY completedAt DESC LIMIT 1)
+       WHERE properties.active = 1
+     )
+     SELECT total(hasPoints) AS areaCount, total(hasPoints AND isInspected) AS inspectedCount,
+       json_group_array(json_object(
+         'id', id, 'propertyId', propertyId, 'name', name, 'kind', kind, 'sortIndex', sortIndex,
+         'hasPoints', json(iif(hasPoints, 'true', 'false')), 'completedAt', completedAt,
+         'okCount', okCount, 'deficientCount', deficientCount
+       )) FILTER (WHERE NOT isInspected) AS uninspectedAreasJson
+     FROM activeAreas`,
     [monthStart],
   );
-}
-
-async function countAreasWithPoints(reader: Reader): Promise<number> {
-  const row = await reader.getFirst<{ count: number }>(
-    `SELECT count(*) AS count FROM ${ACTIVE_AREAS} WHERE ${HAS_POINTS}`,
-  );
-  return row!.count;
+  return coverage!;
 }
 
 /** The inspections of `memberId` come first. */
@@ -76,14 +85,14 @@ export async function getOverview(
   memberId: string,
 ): Promise<Overview> {
   const monthStart = getMonthStart(today.slice(0, 7));
-  const uninspectedAreas = await listUninspectedAreas(reader, monthStart);
-  const areaCount = await countAreasWithPoints(reader);
+  const { uninspectedAreasJson, ...counts } = await getAreaCoverage(reader, monthStart);
   return {
+    ...counts,
     properties: await listProperties(reader),
-    uninspectedAreas,
+    uninspectedAreas: uninspectedAreasJson.sort(
+      (first, second) => first.sortIndex - second.sortIndex,
+    ),
     unfinishedInspections: await listUnfinishedInspections(reader, memberId),
-    areaCount,
-    inspectedCount: areaCount - uninspectedAreas.filter((area) => area.hasPoints).length,
     complianceRate: await getRateSince(reader, monthStart),
     businessDaysLeft: countBusinessDaysLeft(today, await listHolidayDates(reader)),
   };

@@ -7,9 +7,15 @@ const SELECT_SUMMARIES = `
   FROM tasks`;
 const URGENCY_ORDER = 'ORDER BY dueDate, createdAt, foundAt, id';
 
-/** Every task on the phone, the most urgent first. */
-export function listTasks(reader: Reader): Promise<TaskSummary[]> {
-  return reader.getAll(`${SELECT_SUMMARIES} ${URGENCY_ORDER}`);
+/** The most urgent first. */
+export function listUnfinishedTasks(reader: Reader): Promise<TaskSummary[]> {
+  return reader.getAll(
+    `${SELECT_SUMMARIES} WHERE status IN ('open', 'returned', 'inReview') ${URGENCY_ORDER}`,
+  );
+}
+
+export function listApprovedTasks(reader: Reader): Promise<TaskSummary[]> {
+  return reader.getAll(`${SELECT_SUMMARIES} WHERE status = 'approved'`);
 }
 
 /** The ids of the tasks in review, in the order of the task list. */
