@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { createContext, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { radius, spacing, useAppTheme } from '../theme';
 import { Column } from './layout';
+import { useSheetRegistration } from './SheetHost';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
 import { useConfirmDiscard } from './useLeaveGuard';
@@ -17,7 +18,10 @@ const FADE_DURATION_MS = 150;
 /** Keeps a strip of the backdrop visible above the tallest sheet. */
 const BACKDROP_MINIMUM_HEIGHT = 48;
 
-export const IsInSheetContext = createContext(false);
+type SheetPhase = 'opening' | 'open';
+
+/** Null outside a sheet. */
+export const SheetPhaseContext = createContext<SheetPhase | null>(null);
 
 export interface SheetProps {
   title: string;
@@ -37,12 +41,14 @@ function VisibleSheet(props: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const confirmDiscard = useConfirmDiscard();
+  const [phase, setPhase] = useState<SheetPhase>('opening');
   const topInset = insets.top + BACKDROP_MINIMUM_HEIGHT;
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
   }
 
+  useSheetRegistration();
   useBackButton(requestClose);
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
@@ -73,6 +79,7 @@ function VisibleSheet(props: SheetProps): ReactElement {
           keyboardBlurBehavior="restore"
           maxDynamicContentSize={height - topInset}
           topInset={topInset}
+          onChange={() => setPhase('open')}
           onClose={onClose}
           backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
           handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}
@@ -83,7 +90,7 @@ function VisibleSheet(props: SheetProps): ReactElement {
               <Text variant="section" role="heading" style={styles.title}>
                 {title}
               </Text>
-              <IsInSheetContext value>{props.children}</IsInSheetContext>
+              <SheetPhaseContext value={phase}>{props.children}</SheetPhaseContext>
               {props.footer ? <View style={styles.footer}>{props.footer}</View> : null}
             </Column>
           </BottomSheetScrollView>

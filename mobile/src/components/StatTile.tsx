@@ -38,5 +38,12 @@ export function StatTile({ value, label, tone = 'neutral', onPress }: StatTilePr
 
 const styles = StyleSheet.create({
   // Widths follow the labels, so that long German words do not break.
-  tile: { alignSelf: 'stretch', flexGrow: 1, flexShrink: 1, minWidth: '28%', padding: spacing.md },
+  tile: {
+    alignSelf: 'stretch',
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '28%',
+    padding: spacing.md,
+    paddingRight: spacing.xs,
+  },
 });

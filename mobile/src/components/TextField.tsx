@@ -1,10 +1,10 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { spacing, typography, useAppTheme } from '../theme';
 import { Field, useInputBoxStyle, type FieldProps } from './Field';
-import { IsInSheetContext } from './Sheet';
+import { SheetPhaseContext } from './Sheet';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   leading?: ReactNode;
@@ -12,18 +12,31 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, hideLabel, hint, error, leading, trailing, ...inputProps } = props;
+  const { label, hideLabel, hint, error, leading, trailing, autoFocus, ...inputProps } = props;
   const { colors, dark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle({ hasError: Boolean(error), isFocused });
+  const sheetPhase = useContext(SheetPhaseContext);
+  const inputRef = useRef<Pick<TextInput, 'focus'> | null | undefined>(null);
   // A sheet moves above the keyboard only for its own input component.
-  const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = sheetPhase ? BottomSheetTextInput : TextInput;
+
+  // Focusing any earlier would make the keyboard race the sheet's opening animation.
+  useEffect(() => {
+    if (!autoFocus || sheetPhase !== 'open') return;
+    if (!TextInput.State.currentlyFocusedInput()) inputRef.current?.focus();
+  }, [autoFocus, sheetPhase]);
+
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error}>
       <View style={boxStyle}>
         {leading}
         <Input
+          ref={(input: typeof inputRef.current) => {
+            inputRef.current = input;
+          }}
           aria-label={label}
+          autoFocus={autoFocus && !sheetPhase}
           keyboardAppearance={dark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textSecondary}

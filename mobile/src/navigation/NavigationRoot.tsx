@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
-import { Portal } from 'react-native-paper';
 
+import { SheetHost } from '../components/SheetHost';
 import { useNavigationTheme } from './useNavigationTheme';
 
 /** The themed navigation container. It hosts the sheets, so that they cover the tab bar. */
@@ -12,7 +12,7 @@ export function NavigationRoot({
   const theme = useNavigationTheme();
   return (
     <NavigationContainer theme={theme} {...props}>
-      <Portal.Host>{children}</Portal.Host>
+      <SheetHost>{children}</SheetHost>
     </NavigationContainer>
   );
 }

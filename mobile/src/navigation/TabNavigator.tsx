@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components';
@@ -19,6 +20,8 @@ import { fontFamily, typography, useAppTheme } from '../theme';
 import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 58;
+/** Below this window width the five German labels need smaller type. */
+const NARROW_WIDTH = 360;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -33,13 +36,14 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
 function useTabBarOptions(): BottomTabNavigationOptions {
   const { colors } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   return {
     headerShown: false,
     tabBarAllowFontScaling: false,
     tabBarInactiveTintColor: colors.textSecondary,
     tabBarBadgeStyle: { color: colors.onAccent, fontFamily: fontFamily.semiBold, fontSize: 11 },
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: { ...typography.caption, marginHorizontal: -4 },
+    tabBarLabelStyle: { ...typography.caption, fontSize: isNarrow ? 11 : 12 },
     tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: 2 },
   };
 }

@@ -27,7 +27,7 @@ export function NameSheet({ title, name, saveName, onClose }: NameSheetProps): R
   return (
     <FormSheet form={form} title={title} error={save.errorMessage} onClose={onClose}>
       <form.AppField name="name">
-        {(field) => <field.Text label={t('name')} autoCapitalize="words" />}
+        {(field) => <field.Text label={t('name')} autoCapitalize="words" autoFocus />}
       </form.AppField>
     </FormSheet>
   );

@@ -57,7 +57,7 @@ export function CreateForemanSheet({
       onClose={onClose}
     >
       <form.AppField name="name">
-        {(field) => <field.Text label={t('add.name')} autoCapitalize="words" />}
+        {(field) => <field.Text label={t('add.name')} autoCapitalize="words" autoFocus />}
       </form.AppField>
       <form.AppField name="pin">
         {(field) => <field.Text {...pinInputProps} label={t('pin.label')} hint={t('pin.hint')} />}

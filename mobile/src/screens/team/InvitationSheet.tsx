@@ -55,7 +55,7 @@ export function InvitationSheet({ onCreated, onClose }: InvitationSheetProps): R
       onClose={onClose}
     >
       <form.AppField name="name">
-        {(field) => <field.Text label={t('add.name')} autoCapitalize="words" />}
+        {(field) => <field.Text label={t('add.name')} autoCapitalize="words" autoFocus />}
       </form.AppField>
       <form.AppField name="email">
         {(field) => <field.Text {...emailInputProps} label={t('add.email')} />}
