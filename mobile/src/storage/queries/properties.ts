@@ -16,7 +16,7 @@ export interface PropertyDetail extends Property {
 // SQLite's collations sort "Ärztehaus" after "Z".
 const nameCollator = new Intl.Collator('de', { numeric: true });
 
-function sortByName<Row extends { name: string }>(rows: Row[]): Row[] {
+export function sortByName<Row extends { name: string }>(rows: Row[]): Row[] {
   return rows.sort((first, second) => nameCollator.compare(first.name, second.name));
 }
 

@@ -84,7 +84,6 @@ function AreaContent({ area }: { area: AreaDetail }): ReactElement {
       {hasPoints || area.isInProgress ? (
         <Button
           flex
-          icon="play-outline"
           label={area.isInProgress ? t('area.continueInspection') : t('area.startInspection')}
           onPress={guard(() => navigation.navigate('Inspection', { areaId: area.id }))}
         />

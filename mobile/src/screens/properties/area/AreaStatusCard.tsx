@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AreaKindIcon, Card, ListRow } from '../../../components';
+import { AreaKindIcon, Card } from '../../../components';
 import { useFormat } from '../../../i18n';
 import type { AreaDetail } from '../../../storage/queries/areas';
 import { AreaStatusBadge } from '../shared/AreaStatusBadge';
+import { BadgeRow } from '../shared/BadgeRow';
 
 /** Opens the area's latest inspection, if it has one. */
 export function AreaStatusCard({ area }: { area: AreaDetail }): ReactElement {
@@ -15,7 +16,7 @@ export function AreaStatusCard({ area }: { area: AreaDetail }): ReactElement {
   const { lastInspectionId: inspectionId, lastCompletedAt } = area;
   return (
     <Card padded={false}>
-      <ListRow
+      <BadgeRow
         title={t(`common:areaKind.${area.kind}`)}
         subtitle={
           lastCompletedAt
@@ -23,7 +24,7 @@ export function AreaStatusCard({ area }: { area: AreaDetail }): ReactElement {
             : t('area.neverInspected')
         }
         leading={<AreaKindIcon kind={area.kind} />}
-        trailing={<AreaStatusBadge area={area} />}
+        badge={<AreaStatusBadge area={area} />}
         chevron={inspectionId !== null}
         onPress={
           inspectionId ? () => navigation.navigate('InspectionDetail', { inspectionId }) : undefined

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { createArea } from '../../../api/checklists';
-import type { AreaKind } from '../../../api/types';
+import type { AreaKind, Template } from '../../../api/types';
 import {
   FormSheet,
   requiredText,
@@ -45,27 +45,31 @@ export function NewAreaSheet({ propertyId, onCreated, onClose }: NewAreaSheetPro
     { value: NO_TEMPLATE_ID, label: t('area.noTemplate'), icon: 'playlist-edit' },
   ];
 
-  const save = useOnlineMutation(
-    (name: string): Promise<void> =>
-      createArea(client, propertyId, { id, name, kind, labels: template?.items ?? [] }),
-    { errorDisplay: 'inline' },
-  );
-  const form = useAppForm({
-    defaultValues: { name: '' },
-    ...validateWith(schema),
-    onSubmit: async ({ value }) => {
-      if (!(await save.run(value.name))) return;
+  function resolveChoices(name: string): { kind: AreaKind; template?: Template } {
+    const chosenTemplate = templates.find((template) => template.id === chosenTemplateId);
+    const kind = chosenKind ?? chosenTemplate?.kind ?? parseAreaKind(name);
+    if (chosenTemplateId || kind === 'other') return { kind, template: chosenTemplate };
+    return { kind, template: templates.find((template) => template.kind === kind) };
+  }
+
+  function sendRequest(name: string): Promise<void> {
+    const { kind, template } = resolveChoices(name);
+    return createArea(client, propertyId, { id, name, kind, labels: template?.items ?? [] });
+  }
+
+  const save = useOnlineMutation(sendRequest, {
+    errorDisplay: 'inline',
+    onSuccess: () => {
       onClose();
       onCreated(id);
     },
   });
-
-  const nameKind = useStore(form.store, (state) => parseAreaKind(state.values.name));
-  const chosenTemplate = templates.find((candidate) => candidate.id === chosenTemplateId);
-  const kind = chosenKind ?? chosenTemplate?.kind ?? nameKind;
-  const template = chosenTemplateId
-    ? chosenTemplate
-    : templates.find((candidate) => candidate.kind === kind && kind !== 'other');
+  const form = useAppForm({
+    defaultValues: { name: '' },
+    ...validateWith(schema),
+    onSubmit: ({ value }) => save.run(value.name),
+  });
+  const { kind, template } = resolveChoices(useStore(form.store, (state) => state.values.name));
 
   return (
     <FormSheet form={form} title={t('area.new')} error={save.errorMessage} onClose={onClose}>

@@ -2,23 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AreaKindIcon, Badge, ListRow } from '../../../components';
+import { AreaKindIcon, Badge } from '../../../components';
 import { NotSyncedBadge } from '../../../components/sync/NotSyncedBadge';
 import { computeComplianceRate } from '../../../domain/compliance';
 import type { HistoryEntry } from '../../../hooks/properties/useInspectionHistory';
 import { useFormat } from '../../../i18n';
 import type { AreaSummary } from '../../../storage/queries/areas';
 import { AreaStatusBadge } from '../shared/AreaStatusBadge';
+import { BadgeRow } from '../shared/BadgeRow';
 
 export function AreaRow({ area }: { area: AreaSummary }): ReactElement {
   const { t } = useTranslation('properties');
   const navigation = useNavigation();
   return (
-    <ListRow
+    <BadgeRow
       title={area.name}
       subtitle={t('pointCount', { count: area.pointCount })}
       leading={<AreaKindIcon kind={area.kind} />}
-      trailing={<AreaStatusBadge area={area} />}
+      badge={<AreaStatusBadge area={area} />}
       onPress={() => navigation.navigate('Area', { areaId: area.id })}
     />
   );
@@ -32,10 +33,10 @@ export function InspectionRow({ inspection }: { inspection: HistoryEntry }): Rea
   const date = format.date(inspection.completedAt ?? inspection.updatedAt);
   const defects = deficientCount > 0 && t('history.defectCount', { count: deficientCount });
   return (
-    <ListRow
+    <BadgeRow
       title={inspection.areaName}
       subtitle={[date, inspection.inspectorName, defects].filter(Boolean).join(' · ')}
-      trailing={
+      badge={
         <Badge
           icon={defects ? 'alert-outline' : 'check'}
           tone={defects ? 'warning' : 'success'}
@@ -45,6 +46,6 @@ export function InspectionRow({ inspection }: { inspection: HistoryEntry }): Rea
       onPress={() => navigation.navigate('InspectionDetail', { inspectionId: inspection.id })}
     >
       {inspection.isPending && <NotSyncedBadge />}
-    </ListRow>
+    </BadgeRow>
   );
 }

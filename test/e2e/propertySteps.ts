@@ -1,0 +1,43 @@
+import type { Locator, Page } from '@playwright/test';
+
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+/** Taps the button or menu item `name` in the topmost sheet. */
+export function tapInSheet(page: Page, name: string | RegExp): Promise<void> {
+  return getButton(page.getByRole('dialog').last(), name).click();
+}
+
+export async function openProperty(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Properties' }).click();
+  await getButton(page, /^Hansa Tower/).click();
+}
+
+export async function chooseMenuItem(page: Page, name: string | RegExp): Promise<void> {
+  await getButton(page, 'More actions').click();
+  await tapInSheet(page, name);
+}
+
+/** Drags the row `label` by its handle, which is right of it, onto the row `targetLabel`. */
+export async function dragRow(page: Page, label: string, targetLabel: string): Promise<void> {
+  await getButton(page, label).hover();
+  const row = (await getButton(page, label).boundingBox())!;
+  const target = (await getButton(page, targetLabel).boundingBox())!;
+  const handleX = row.x + row.width + 26;
+  await page.mouse.move(handleX, row.y + row.height / 2);
+  await page.mouse.down();
+  // The gesture activates in a timer, and is cancelled by a movement before that.
+  await page.waitForTimeout(300);
+  await page.mouse.move(handleX, target.y + target.height / 2, { steps: 20 });
+  await page.waitForTimeout(300);
+  await page.mouse.up();
+}
+
+export function sortActiveRows<Row extends { active: boolean; sortIndex: number }>(
+  rows: Row[] = [],
+): Row[] {
+  return rows
+    .filter((row) => row.active)
+    .sort((first, second) => first.sortIndex - second.sortIndex);
+}
