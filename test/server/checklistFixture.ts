@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createSqlJsDatabases } from '../fakes/sqlJsDatabases';
 import { renderApp } from '../render';
@@ -52,7 +52,7 @@ export function findToggle(label: string, result: 'Satisfactory' | 'Deficient', 
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 /** Returns database adapters whose writes fail, as on a full disk, after `fillDisk`. */

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import type { Point } from '../../mobile/src/api/types';
+import type { Inspection, Point } from '../../mobile/src/api/types';
 import { findInspectionInProgress, listRatings } from '../../mobile/src/storage/queries/common';
 import { importImage } from './images';
 import type { Phone } from './phone';
@@ -72,8 +72,13 @@ export async function rateRemainingAndUndo(world: World, phone: Phone): Promise<
 }
 
 export async function signInspection(world: World, phone: Phone): Promise<void> {
-  const areaId = world.random.pickItem(world.areaIds)!;
-  if (!(await readArea(phone, areaId)).inspection) return;
+  const running = await phone.read((reader) =>
+    reader.getAll<Inspection>(
+      "SELECT * FROM inspections WHERE status = 'inProgress' ORDER BY areaName",
+    ),
+  );
+  const areaId = world.random.pickItem(running)?.areaId;
+  if (!areaId) return;
   await recordRatings(world, phone, areaId, () => phone.commands.rateRemainingOk(areaId));
   const { inspection, ratings } = await readArea(phone, areaId);
   // The tables can change while the user signs.

@@ -9,7 +9,7 @@ import { eventCounts } from './statistics';
 import { restartServerDuringSync, runOpeningSteps, runRandomStep } from './steps';
 import { createWorld, type World } from './world';
 
-const STEP_COUNT = 60;
+const STEP_COUNT = 55;
 /** A server restart takes longer than a whole run, so only every twentieth seed has one. */
 const SERVER_RESTART_INTERVAL = 20;
 const MAX_SETTLING_PASSES = 5;

@@ -34,6 +34,7 @@ const ACTIONS = {
   sync: (_, phone) => phone.sync(),
   pull: (_, phone) => phone.pull(),
   syncAllPhones,
+  pullAllPhones: (world) => Promise.all(world.phones.map((phone) => phone.pull())),
   deliverLateRequests: (_, phone) => phone.network.deliverLateRequests(),
   restartApp: (_, phone) => phone.start(),
   scheduleKill: async ({ random }, phone) => phone.scheduleKill(random.getInteger(40)),
@@ -65,7 +66,7 @@ const MANAGER_WEIGHTS = {
   releaseHeldChanges: 2,
   signInspection: 12,
   discardInspection: 2,
-  reviewTask: 10,
+  reviewTask: 14,
   changeAccess: 1,
   addPoint: 1,
 };
@@ -82,12 +83,15 @@ async function runStep(world: World, phone: Phone, name: keyof typeof ACTIONS): 
   await phone.runUntilKilled(() => ACTIONS[name](world, phone));
 }
 
-/** Signs one inspection, so that most runs have tasks from the start. */
+/** Signs one inspection and reports a task, so that the managers' reviews can conflict. */
 export async function runOpeningSteps(world: World): Promise<void> {
-  const [phone] = world.phones;
+  const [phone, , , foremanPhone] = world.phones;
   for (let count = 0; count < 6; count += 1) await runStep(world, phone, 'ratePoint');
   await runStep(world, phone, 'signInspection');
   await runStep(world, phone, 'sync');
+  for (const name of ['pull', 'reportTask', 'reportTask', 'sync', 'pullAllPhones'] as const) {
+    await runStep(world, foremanPhone, name);
+  }
 }
 
 export function runRandomStep(world: World): Promise<void> {

@@ -41,6 +41,8 @@ export function StoredImage({
           source={{ uri }}
           recyclingKey={mediaKey}
           cachePolicy="memory"
+          // A full rendition can be zoomed beyond the size of its view.
+          allowDownscaling={rendition !== 'full'}
           contentFit={contentFit}
           accessibilityLabel={accessibilityLabel}
           onLoad={({ source }) => onLoad?.({ width: source.width, height: source.height })}

@@ -2,6 +2,7 @@
 import type { Change, Schemas } from '../../api/types';
 import { deleteEntries, listEntries, requeueEntry, type OutboxEntry } from '../outbox';
 import { rebaseChanges } from '../overlay/rebase';
+import { listRatings } from '../queries/common';
 import type { CommandContext } from './enqueue';
 import { openInspection } from './inspectionQueue';
 import { enqueueRating, isOnChecklist } from './ratings';
@@ -36,7 +37,10 @@ export async function retryRejected(context: CommandContext, changeIds: string[]
   await rebaseChanges(context.transaction, context.member);
 }
 
-/** Moves rejected ratings of the area `areaId` into its inspection in progress, or a new one. */
+/**
+ * Moves rejected ratings of the area `areaId` into its inspection in progress, or a new one. A rating
+ * stays rejected if its point has since been deleted or rated again.
+ */
 export async function moveRatingsToNewInspection(
   context: CommandContext,
   areaId: string,
@@ -44,10 +48,15 @@ export async function moveRatingsToNewInspection(
 ): Promise<void> {
   const entries = await listRejected(context, changeIds);
   const inspection = await openInspection(context, areaId);
+  const ratings = await listRatings(context.transaction, inspection.id);
+  const canMove = ({ pointId, ratedAt }: RatingValues): boolean =>
+    isOnChecklist(inspection, pointId) &&
+    !ratings.some((rating) => rating.pointId === pointId && rating.ratedAt > ratedAt);
   for (const { change } of entries) {
-    // The rating of a point that was deleted meanwhile stays listed as rejected.
-    if (change.type === 'ratePoint' && !isOnChecklist(inspection, change.pointId)) continue;
-    if (change.type === 'ratePoint') await enqueueRating(context, inspection, change);
+    if (change.type === 'ratePoint') {
+      if (!canMove(change)) continue;
+      await enqueueRating(context, inspection, change);
+    }
     await dismissRejected(context, [change.id]);
   }
 }
