@@ -1,21 +1,13 @@
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
+import { readFirstPage } from './pdfText';
 import { captureSharedFile, expect, test } from './support';
 
-const PYTHON = path.resolve(__dirname, '../../server/.venv/bin/python');
-const PRINT_FIRST_PAGE = `import io, sys, pypdf
-print(pypdf.PdfReader(io.BytesIO(sys.stdin.buffer.read())).pages[0].extract_text())`;
 const SEND_TIME = '2027-02-01T06:00:00+01:00';
 
 // The company registers then, so its trial still runs when the report goes out.
 test.use({ startTime: '2027-01-27T09:41:00+01:00' });
-
-function readFirstPage(pdf: Buffer): string {
-  return execFileSync(PYTHON, ['-X', 'utf8', '-c', PRINT_FIRST_PAGE], { input: pdf }).toString();
-}
 
 function findViewerUrl(text: string): string {
   return text.match(/http\S+\/r\/\S+/)![0];

@@ -1,3 +1,4 @@
+import type { FileStore } from '../../adapters/types';
 import { REQUEST_TIMEOUT_MS, type ApiClient } from '../../api/client';
 import { NetworkError } from '../../api/errors';
 import {
@@ -24,6 +25,13 @@ interface PdfShare {
   isPending: boolean;
 }
 
+/** The receiving app may read a file after the sheet has closed, so it stays until the next one. */
+async function deleteDownloadedPdfs(files: FileStore): Promise<void> {
+  for (const { name } of await files.listFiles()) {
+    if (name.endsWith('.pdf')) await files.deleteFile(name);
+  }
+}
+
 /** Downloads a PDF from the server and opens the system's sheet for viewing, printing or sending. */
 export function usePdfShare(): PdfShare {
   const client = useApiClient();
@@ -31,6 +39,7 @@ export function usePdfShare(): PdfShare {
   const { sharing } = useAdapters();
   const { run, isPending } = useOnlineMutation(async (request: () => Promise<PdfDownload>) => {
     const { url, fileName } = await request();
+    await deleteDownloadedPdfs(files);
     await files.download(fileName, { url, timeoutMs: REQUEST_TIMEOUT_MS }).catch((cause) => {
       throw new NetworkError(cause);
     });

@@ -54,7 +54,7 @@ export const ReportCard = memo(function ReportCard(props: ReportCardProps): Reac
           <StatusBadge status={statusByState[getReportState(report)]} />
         </Row>
       </Touchable>
-      <CardActions actions={actions} />
+      <CardActions key={report.id} actions={actions} />
     </Card>
   );
 });

@@ -78,7 +78,7 @@ export function ReportPreviewScreen(): ReactElement {
             keyExtractor={(property) => property.id}
             renderItem={({ item, index }) => (
               <GroupItem position={getGroupPosition(index, matches.length)}>
-                <PreviewRow property={item} />
+                <PreviewRow key={item.id} property={item} />
               </GroupItem>
             )}
             ListHeaderComponent={

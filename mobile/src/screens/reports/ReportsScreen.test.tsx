@@ -110,6 +110,18 @@ test('opening the PDF shares the downloaded file', async () => {
   );
 });
 
+test('opening a PDF deletes the one before it and no photo', async () => {
+  const { server, adapters } = await renderReports();
+  server.setHandler('GET /reports/report-1/pdf', () => DOWNLOAD);
+  const files = await adapters.openFileStore(server.member.id);
+  for (const name of ['Earlier.pdf', 'photo.jpg']) await files.writeBytes(name, new Uint8Array(1));
+
+  await pressButton('Open PDF');
+
+  await waitFor(() => expect(adapters.sharing.shareFile).toHaveBeenCalled());
+  expect((await files.listFiles()).map(({ name }) => name)).toEqual(['photo.jpg', 'Report.pdf']);
+});
+
 test('a PDF that is not ready says so', async () => {
   const { server } = await renderReports();
   server.setHandler('GET /reports/report-1/pdf', () => {

@@ -18,11 +18,11 @@ function useCopyLinkAction(report: ReportSummary): Action {
   const { t } = useTranslation('reports');
   const client = useApiClient();
   const showToast = useToast();
-  const copy = useOnlineMutation(async () => {
-    await Clipboard.setStringAsync(await fetchViewerUrl(client, report.id));
+  const copy = useOnlineMutation(async (reportId: string) => {
+    await Clipboard.setStringAsync(await fetchViewerUrl(client, reportId));
     showToast({ message: t('linkCopied'), tone: 'success' });
   });
-  return { label: t('copyLink'), icon: 'link-variant', onPress: () => copy.run() };
+  return { label: t('copyLink'), icon: 'link-variant', onPress: () => copy.run(report.id) };
 }
 
 function useResendAction(report: ReportSummary): Action {
@@ -32,22 +32,25 @@ function useResendAction(report: ReportSummary): Action {
   const { generateId } = useLocalStore();
   const confirm = useConfirm();
   const guard = useWriteGuard();
-  const resend = useOnlineMutation(() => resendReport(client, report.id, { id: generateId() }));
+  // The id is the input: the list may recycle this card while the confirmation is open.
+  const resend = useOnlineMutation((reportId: string) =>
+    resendReport(client, reportId, { id: generateId() }),
+  );
   const sendingKind = report.recipientCount > 0 ? 'resend' : 'send';
   const kind = report.hasRecipients ? sendingKind : 'rebuild';
 
   async function confirmAndResend(): Promise<void> {
     const subject = { property: report.name, month: format.monthYear(report.month) };
     const isConfirmed = await confirm({
-      title: t(`${kind}.title`),
-      message: `${t(`${kind}.message`, subject)} ${t('revocationWarning')}`,
-      confirmLabel: t(`${kind}.confirm`),
+      title: t(`delivery.${kind}.title`),
+      message: `${t(`delivery.${kind}.message`, subject)} ${t('revocationWarning')}`,
+      confirmLabel: t(`delivery.${kind}.confirm`),
     });
-    if (isConfirmed) await resend.run();
+    if (isConfirmed) await resend.run(report.id);
   }
 
   const icon = kind === 'rebuild' ? 'refresh' : 'send-outline';
-  return { label: t(`${kind}.action`), icon, onPress: guard(confirmAndResend) };
+  return { label: t(`delivery.${kind}.action`), icon, onPress: guard(confirmAndResend) };
 }
 
 /** The commands on a report's card, which depend on its state and on the member's role. */
