@@ -91,7 +91,6 @@ test('30 points with 5 photographed defects take at most 41 taps', async ({
 
   const { inspections } = await waitForTasks(company, 5);
   expect(inspections).toMatchObject([{ status: 'completed', okCount: 25, deficientCount: 5 }]);
-  test.info().annotations.push({ type: 'tapCount', description: String(tapCount) });
   expect(tapCount).toBeLessThanOrEqual(41);
 });
 
@@ -120,7 +119,7 @@ test('a pull leaves the note being typed and the scroll position alone', async (
   await openInspection(other.page, AREA);
   await getRatingToggle(page, 'Point 1', 'Deficient').hover();
   await page.mouse.wheel(0, 900);
-  const toggle = getRatingToggle(page, 'Point 20', 'Deficient');
+  const toggle = page.getByLabel('Point 20: Deficient');
   await toggle.click();
   await page.getByLabel('Note', { exact: true }).pressSequentially('Behind the ');
   const expectedBox = await toggle.boundingBox();

@@ -3,15 +3,16 @@ import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, getGroupPosition, Header, List, Screen, useToast } from '../../components';
+import { getGroupPosition, Header, List, Screen } from '../../components';
 import { useRateOk } from '../../hooks/inspection/useRateOk';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useMember } from '../../hooks/useMember';
-import { useWriteGuard } from '../../hooks/useWriteGuard';
 import type { AreaChecklist, ChecklistEntry } from '../../storage/queries/inspection';
+import { spacing } from '../../theme';
 import { TrialBanner } from '../settings/TrialBanner';
 import { ChecklistRow } from './ChecklistRow';
 import { DefectSheet } from './DefectSheet';
+import { FinishButton } from './FinishButton';
 import { InspectionMenu } from './InspectionMenu';
 import { InspectionProgress } from './InspectionProgress';
 import { PreviousDefectViewer } from './PreviousDefectViewer';
@@ -31,8 +32,6 @@ export function Checklist({ checklist, initialDefectPointId }: ChecklistProps): 
   const navigation = useNavigation();
   const member = useMember();
   const isReadOnly = useIsReadOnly();
-  const guard = useWriteGuard();
-  const showToast = useToast();
   const rateOk = useRateOk(area.id);
   const listRef = useRef<FlashListRef<ChecklistEntry>>(null);
   const [defectPointId, setDefectPointId] = useState(initialDefectPointId);
@@ -40,7 +39,6 @@ export function Checklist({ checklist, initialDefectPointId }: ChecklistProps): 
   const [highlightedPointId, setHighlightedPointId] = useState<string>();
 
   const defectEntry = entries.find(({ pointId }) => pointId === defectPointId);
-  const unratedCount = entries.filter(({ rating }) => !rating).length;
 
   const openSubscription = useCallback(() => navigation.navigate('Subscription'), [navigation]);
   const openDefect = useCallback((entry: ChecklistEntry) => setDefectPointId(entry.pointId), []);
@@ -56,24 +54,14 @@ export function Checklist({ checklist, initialDefectPointId }: ChecklistProps): 
     />
   );
 
-  function showFirstUnrated(): void {
-    const index = entries.findIndex(({ rating }) => !rating);
-    setHighlightedPointId(entries[index]?.pointId);
+  function scrollToEntry(entry: ChecklistEntry): void {
+    const index = entries.indexOf(entry);
+    setHighlightedPointId(entry.pointId);
     void listRef.current?.scrollToIndex({
       index,
       animated: true,
       viewPosition: SCROLL_VIEW_POSITION,
     });
-  }
-
-  function finish(): void {
-    const entryWithDraft = entries.find(({ hasDraft }) => hasDraft);
-    if (entryWithDraft) {
-      openDefect(entryWithDraft);
-      showToast({ message: t('defect.finishDraftFirst') });
-    } else if (inspection) {
-      navigation.navigate('Signature', { inspectionId: inspection.id });
-    }
   }
 
   const subtitle =
@@ -89,16 +77,9 @@ export function Checklist({ checklist, initialDefectPointId }: ChecklistProps): 
       <InspectionProgress checklist={checklist} />
     </Header>
   );
-  const footer =
-    unratedCount > 0 ? (
-      <Button
-        variant="muted"
-        label={t('remaining', { count: unratedCount })}
-        onPress={showFirstUnrated}
-      />
-    ) : (
-      <Button icon="draw" label={t('finish')} onPress={guard(finish)} />
-    );
+  const footer = (
+    <FinishButton checklist={checklist} onShowUnrated={scrollToEntry} onOpenDraft={openDefect} />
+  );
 
   return (
     <Screen header={header} footer={footer}>
@@ -108,6 +89,7 @@ export function Checklist({ checklist, initialDefectPointId }: ChecklistProps): 
         keyExtractor={({ pointId }) => pointId}
         renderItem={renderItem}
         ListHeaderComponent={isReadOnly ? <TrialBanner /> : null}
+        ListHeaderComponentStyle={isReadOnly ? { paddingBottom: spacing.md } : undefined}
       />
       {defectEntry && (
         <DefectSheet

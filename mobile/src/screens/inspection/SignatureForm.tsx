@@ -11,6 +11,8 @@ import { SignatureField } from './SignatureField';
 
 interface SignatureFormProps {
   header: ReactNode;
+  /** Shown in the footer, where it cannot move a pad under the finger. */
+  notice: ReactNode;
   initialValues: SignatureValues;
   onChange: (values: SignatureValues) => Promise<void>;
   onComplete: (values: SignatureValues & { managerSignature: string }) => Promise<void>;
@@ -67,6 +69,7 @@ export function SignatureForm(props: SignatureFormProps): ReactElement {
 
   const footer = (
     <form.AppForm>
+      {props.notice}
       <form.SubmitButton icon="check" label={t('signature.complete')} />
     </form.AppForm>
   );

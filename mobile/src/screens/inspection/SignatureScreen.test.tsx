@@ -6,7 +6,7 @@ import {
   pressButton,
   renderChecklist,
 } from '../../../../test/server/checklistFixture';
-import { buildArea, buildPoint } from '../../../../test/server/rows';
+import { buildArea, buildPoint, NOW } from '../../../../test/server/rows';
 
 const MANAGER_PAD = 'Your signature';
 const CONTACT_PAD = 'Signature of the on-site contact';
@@ -86,6 +86,15 @@ it('signs the ratings that were shown when another phone changes one', async () 
   const { ratings } = await completeAndGetChange(server);
 
   expect(ratings.map(({ result }) => result)).toEqual(['deficient', 'ok', 'ok']);
+});
+
+it('warns when another phone has already signed', async () => {
+  const { deliverRows } = await renderSignature();
+  const completion = { status: 'completed', completedAt: NOW, inspectorName: 'Tom Keller' };
+
+  await deliverRows(buildInspectionRows([DEFECT, {}, {}], completion));
+
+  expect(await screen.findByText(/^Tom Keller has already signed/)).toBeOnTheScreen();
 });
 
 it('restores a signature after a restart', async () => {

@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, EmptyState, Header, QueryView, Screen, ScrollContent } from '../../components';
@@ -51,22 +51,28 @@ function Signing({ shown, current, navigation }: SigningProps): ReactElement {
     });
   };
 
+  const notice = (
+    <Banner
+      tone="warning"
+      title={t('signature.changedTitle')}
+      message={
+        current?.inspection.status === 'completed'
+          ? t('signature.alreadySigned', { name: current.inspection.inspectorName })
+          : t('signature.changedMessage')
+      }
+      action={{ label: t('signature.review'), onPress: () => navigation.goBack() }}
+    />
+  );
+
   if (!signatures.initialValues) return <Screen header={header} />;
   return (
     <SignatureForm
       header={header}
+      notice={!isCurrent && !isCompleting && notice}
       initialValues={signatures.initialValues}
       onChange={signatures.saveDraft}
       onComplete={complete}
     >
-      {!isCurrent && !isCompleting && (
-        <Banner
-          tone="warning"
-          title={t('signature.changedTitle')}
-          message={t('signature.changedMessage')}
-          action={{ label: t('signature.review'), onPress: () => navigation.goBack() }}
-        />
-      )}
       <ResultSummary result={shown} />
     </SignatureForm>
   );
@@ -78,6 +84,9 @@ export function SignatureScreen({ route, navigation }: SignatureScreenProps): Re
   const current = query.data ?? null;
   const [shown, setShown] = useState<LocalInspectionResult | null>(null);
   if (!shown && isSignable(current)) setShown(current);
+
+  // iOS would take a stroke from left to right for the swipe that leaves the screen.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
   if (shown) return <Signing shown={shown} current={current} navigation={navigation} />;
   return (
