@@ -18,6 +18,8 @@ def create_database_engine(database_url: str) -> Engine:
         connect_args={
             "options": "-c timezone=UTC -c jit=off",
             "connect_timeout": 5,
+            # Milliseconds. Ends a connection whose server has vanished, as in a failover.
+            "tcp_user_timeout": 30_000,
             # Companies differ too much in size for one cached plan to suit all of them.
             "prepare_threshold": None,
         },

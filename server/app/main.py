@@ -8,6 +8,7 @@ from pydantic.alias_generators import to_camel
 from app.adapters.mailer import Mailer
 from app.adapters.media_store import MediaStore
 from app.api import ROUTERS, health
+from app.api.body_limit import BodyLimitMiddleware
 from app.api.error_handlers import add_error_handlers
 from app.api.request_limit import RequestLimitMiddleware
 from app.api.request_log import RequestLogMiddleware
@@ -17,8 +18,6 @@ from app.resources import Resources
 from app.schemas.errors import ErrorBody
 from app.services.live import RevisionListener
 from app.settings import Settings
-
-MAX_BODY_BYTES = 12 * 1024 * 1024
 
 
 def create_app(
@@ -37,7 +36,6 @@ def create_app(
         title="Reinblick API",
         version="1.0.0",
         lifespan=run_lifespan,
-        max_body_size=MAX_BODY_BYTES,
         # The description is checked in as openapi.json; the server publishes no documentation.
         openapi_url=None,
         responses={"4XX": {"model": ErrorBody}, "503": {"model": ErrorBody}},
@@ -47,6 +45,7 @@ def create_app(
     app.state.revision_listener = revision_listener
     # Level 1 keeps most of the saving at a fraction of the CPU time of higher levels.
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLimitMiddleware, resources=app.state.resources)
     # Added last, so that it also logs what the other middleware refuses.
     app.add_middleware(RequestLogMiddleware)

@@ -4,6 +4,7 @@ import logging
 import pytest
 from fastapi.testclient import TestClient
 
+from app.api.body_limit import MAX_BODY_BYTES
 from app.api.request_limit import BATCH_SIZE
 from app.logs import JsonFormatter
 from app.main import create_app
@@ -67,6 +68,15 @@ def test_error_inside_an_endpoint_carries_the_request_id(client, mailer, read_lo
     response = client.post("/auth/request-code", json={"email": "anna@example.com"})
 
     assert [record["request_id"] for record in read_log()] == [response.headers["X-Request-ID"]] * 2
+
+
+@pytest.mark.parametrize("is_chunked", [False, True])
+def test_oversized_body_is_refused_with_a_code(admin, is_chunked):
+    body = bytes(MAX_BODY_BYTES + 1)
+
+    response = admin.request("POST", "/sync", content=iter([body]) if is_chunked else body)
+
+    assert get_error(response) == (413, "too_large")
 
 
 def test_member_over_the_limit_waits_for_the_next_minute(admin, clock):
