@@ -4,7 +4,7 @@ import { TextInput } from 'react-native';
 
 import { billing } from '../../mobile/src/adapters/billing';
 import { databases } from '../../mobile/src/adapters/database/databases';
-import { camera } from '../../mobile/src/adapters/images/camera';
+import { createCamera } from '../../mobile/src/adapters/images/camera';
 import { imagePicker } from '../../mobile/src/adapters/images/imagePicker';
 import { createSocketNotifier } from '../../mobile/src/adapters/notifier';
 import type {
@@ -24,7 +24,7 @@ import { TextScanner } from './TextScanner';
 
 /** In a browser, expo-image-picker opens a file chooser, so photos pass the real downscaling. */
 const fileChooserCamera: Camera = {
-  ...camera,
+  ...createCamera(async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer())),
   requestPermission: async () =>
     (localStorage.getItem(STORAGE_KEYS.cameraPermission) as PermissionStatus | null) ?? 'granted',
   openSettings: async () => localStorage.removeItem(STORAGE_KEYS.cameraPermission),

@@ -1,11 +1,12 @@
 import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
 
 import { billing } from './billing';
 import { databases } from './database/databases';
 import { documentPicker } from './files/documentPicker';
 import { openFileStore } from './files/fileStore';
 import { haptics } from './haptics';
-import { camera } from './images/camera';
+import { createCamera } from './images/camera';
 import { imagePicker } from './images/imagePicker';
 import { createNetwork } from './network';
 import { createSocketNotifier } from './notifier';
@@ -19,7 +20,7 @@ export function createPhoneAdapters(apiUrl: string): Adapters {
   return {
     apiUrl,
     billing,
-    camera,
+    camera: createCamera((uri) => new File(uri).bytes()),
     clock: { now: () => Date.now() },
     databases,
     documentPicker,

@@ -21,7 +21,10 @@ export interface CapturedImage {
 export interface Camera {
   /** Shows the system prompt unless the user has already decided. Also covers the scanner. */
   requestPermission(): Promise<PermissionStatus>;
-  /** Returns a JPEG of at most 1600 px on its long edge, or null when the user cancels. */
+  /**
+   * Returns a JPEG of at most 1600 px on its long edge, or null when the user cancels.
+   * Rejects when the camera's file is empty or truncated.
+   */
   takePhoto(): Promise<CapturedImage | null>;
   /** Returns, once, the photo that was taken while Android had ended the app. */
   getPendingPhoto(): Promise<CapturedImage | null>;

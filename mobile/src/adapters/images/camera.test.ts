@@ -1,7 +1,7 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-import { camera } from './camera';
+import { createCamera } from './camera';
 import { imagePicker } from './imagePicker';
 
 jest.mock('expo-image-picker');
@@ -10,6 +10,9 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
+const COMPLETE_JPEG = new Uint8Array([0xff, 0xd8, 0xff, 0xda, 1, 2, 0xff, 0xd9]);
+
+const camera = createCamera(async () => COMPLETE_JPEG);
 const picker = jest.mocked(ImagePicker);
 const PICKED = { canceled: false, assets: [{ uri: 'file:///cache/original.jpg' }] };
 
@@ -49,6 +52,13 @@ test.each([
 
   expect([photo.width, photo.height]).toEqual(expectedSize);
   expect(photo).toMatchObject({ uri: 'file:///cache/saved.jpeg', mimeType: 'image/jpeg' });
+});
+
+test('a truncated photo is refused', async () => {
+  picker.launchCameraAsync.mockResolvedValue(PICKED);
+  const failingCamera = createCamera(async () => COMPLETE_JPEG.slice(0, -2));
+
+  await expect(failingCamera.takePhoto()).rejects.toThrow('truncated');
 });
 
 test('cancelling the camera returns null', async () => {
