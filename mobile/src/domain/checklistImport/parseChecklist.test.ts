@@ -147,7 +147,7 @@ describe('values', () => {
       ['Große Halle', 'Floor'],
       ['Lift', 'Floor'],
       ['GROSSE  HALLE', 'floor'],
-      ['Ｇroße Halle', 'Door'],
+      ['Ｇroße Halle.', 'Door'],
     ]);
 
     expect(parseAreas(file)).toEqual([

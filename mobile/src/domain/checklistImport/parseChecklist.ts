@@ -66,7 +66,8 @@ function isValidRow(row: TableRow): row is ValidRow {
 function groupByArea(rows: TableRow[]): TableRow[][] {
   const groups = new Map<string, TableRow[]>();
   for (const row of rows) {
-    const key = getLabelKey(row.area?.text ?? '');
+    // A stray full stop on one row must not split the area.
+    const key = getLabelKey(row.area?.text ?? '').replace(/\.$/, '');
     groups.set(key, [...(groups.get(key) ?? []), row]);
   }
   return [...groups.values()];

@@ -20,6 +20,7 @@ import {
   type ImportPlan,
 } from '../../domain/checklistImport/importPlan';
 import type { ParsedChecklist } from '../../domain/checklistImport/parseChecklist';
+import { useWhileFocused } from '../../hooks/properties/useWhileFocused';
 import { useApiClient } from '../../hooks/useApiClient';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useOnlineMutation } from '../../hooks/useOnlineMutation';
@@ -40,6 +41,7 @@ export function ImportPreview({ header, propertyId, checklist }: ImportPreviewPr
   const navigation = useNavigation();
   const client = useApiClient();
   const guard = useWriteGuard();
+  const runWhileFocused = useWhileFocused();
   const showToast = useToast();
   const {
     data: existingAreas,
@@ -60,7 +62,7 @@ export function ImportPreview({ header, propertyId, checklist }: ImportPreviewPr
     errorDisplay: 'inline',
     onSuccess: ({ createdPointCount }) => {
       showToast({ message: t('properties:pointsAdded', { count: createdPointCount }) });
-      navigation.goBack();
+      runWhileFocused(() => navigation.goBack());
     },
   });
 

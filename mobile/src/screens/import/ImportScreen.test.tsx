@@ -70,3 +70,21 @@ test('a failed import keeps the preview', async () => {
   expect(await screen.findByText(/No connection to the server/)).toBeOnTheScreen();
   expect(screen.getByText('Mirror')).toBeOnTheScreen();
 });
+
+test('a slow import does not close the screen that the user has opened meanwhile', async () => {
+  const { server } = await pickDocument(createDocument(createChecklistFile([['Lift', 'Mirror']])));
+  let respond;
+  server.setHandler(
+    'POST /properties/property-1/import',
+    () => new Promise((resolve) => (respond = resolve)),
+  );
+  fireEvent.press(await screen.findByText('Import 1 point'));
+  fireEvent.press(screen.getByLabelText('Back'));
+  fireEvent.press(await screen.findByText('Properties'));
+  fireEvent.press(await screen.findByText('Add property'));
+
+  respond({ createdPointCount: 1 });
+
+  await screen.findByText('1 point added');
+  expect(screen.getByText('New property')).toBeOnTheScreen();
+});

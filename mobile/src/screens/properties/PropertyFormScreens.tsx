@@ -17,6 +17,7 @@ import {
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { useNewId } from '../../hooks/properties/useNewId';
 import { usePropertyDetail } from '../../hooks/properties/usePropertyQueries';
+import { useWhileFocused } from '../../hooks/properties/useWhileFocused';
 import { useApiClient } from '../../hooks/useApiClient';
 import { useOnlineMutation } from '../../hooks/useOnlineMutation';
 import type { RootScreenProps } from '../../navigation/types';
@@ -46,6 +47,7 @@ function PropertyForm({
   onSaved,
 }: PropertyFormProps): ReactElement {
   const { t } = useTranslation(['properties', 'common']);
+  const runWhileFocused = useWhileFocused();
   const save = useOnlineMutation(sendRequest, { errorDisplay: 'inline' });
   const form = useAppForm({
     defaultValues: initialValues,
@@ -53,7 +55,7 @@ function PropertyForm({
     onSubmit: async ({ value }) => {
       if (!(await save.run(value))) return;
       allowLeave();
-      onSaved();
+      runWhileFocused(onSaved);
     },
   });
   const { allowLeave } = useLeaveGuard(useIsFormDirty(form));

@@ -21,6 +21,7 @@ import {
 } from '../../components';
 import { AREA_KINDS } from '../../domain/checklists';
 import { MAX_NAME_LENGTH, MAX_POINTS_PER_AREA } from '../../domain/limits';
+import { useWhileFocused } from '../../hooks/properties/useWhileFocused';
 import { useApiClient } from '../../hooks/useApiClient';
 import { useOnlineMutation } from '../../hooks/useOnlineMutation';
 import { spacing } from '../../theme';
@@ -40,11 +41,12 @@ export function TemplateEditor({ template, isNew }: TemplateEditorProps): ReactE
   const { t } = useTranslation(['templates', 'properties', 'common']);
   const navigation = useNavigation();
   const client = useApiClient();
+  const runWhileFocused = useWhileFocused();
   const confirmDeletion = useDeletion();
   const [isAdding, setIsAdding] = useState(false);
   const save = useOnlineMutation((values: Template) => saveTemplate(client, values), {
     errorDisplay: 'inline',
-    onSuccess: leave,
+    onSuccess: () => runWhileFocused(leave),
   });
   const schema = z.object({
     id: z.string(),

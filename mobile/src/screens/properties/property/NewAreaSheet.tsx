@@ -17,6 +17,7 @@ import { parseAreaKind } from '../../../domain/checklists';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import { useNewId } from '../../../hooks/properties/useNewId';
 import { useAllTemplates } from '../../../hooks/properties/useTemplates';
+import { useWhileFocused } from '../../../hooks/properties/useWhileFocused';
 import { useApiClient } from '../../../hooks/useApiClient';
 import { useOnlineMutation } from '../../../hooks/useOnlineMutation';
 import { KindChips } from '../shared/KindChips';
@@ -36,6 +37,7 @@ interface NewAreaSheetProps {
 export function NewAreaSheet({ propertyId, onCreated, onClose }: NewAreaSheetProps): ReactElement {
   const { t } = useTranslation(['properties', 'common']);
   const client = useApiClient();
+  const runWhileFocused = useWhileFocused();
   const id = useNewId();
   const templates = useAllTemplates();
   const [chosenKind, setChosenKind] = useState<AreaKind>();
@@ -61,7 +63,7 @@ export function NewAreaSheet({ propertyId, onCreated, onClose }: NewAreaSheetPro
     errorDisplay: 'inline',
     onSuccess: () => {
       onClose();
-      onCreated(id);
+      runWhileFocused(() => onCreated(id));
     },
   });
   const form = useAppForm({

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AreaKindIcon, Badge } from '../../../components';
+import { AreaKindIcon, Badge, Text } from '../../../components';
 import { NotSyncedBadge } from '../../../components/sync/NotSyncedBadge';
 import { computeComplianceRate } from '../../../domain/compliance';
 import type { HistoryEntry } from '../../../hooks/properties/useInspectionHistory';
@@ -35,7 +35,7 @@ export function InspectionRow({ inspection }: { inspection: HistoryEntry }): Rea
   return (
     <BadgeRow
       title={inspection.areaName}
-      subtitle={[date, inspection.inspectorName, defects].filter(Boolean).join(' · ')}
+      subtitle={`${date} · ${inspection.inspectorName}`}
       badge={
         <Badge
           icon={defects ? 'alert-outline' : 'check'}
@@ -45,6 +45,11 @@ export function InspectionRow({ inspection }: { inspection: HistoryEntry }): Rea
       }
       onPress={() => navigation.navigate('InspectionDetail', { inspectionId: inspection.id })}
     >
+      {defects && (
+        <Text variant="secondary" color="warning">
+          {defects}
+        </Text>
+      )}
       {inspection.isPending && <NotSyncedBadge />}
     </BadgeRow>
   );

@@ -18,8 +18,8 @@ export function BadgeRow({
   const isStacked = width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGE;
   return (
     <ListRow chevron={false} {...props} trailing={isStacked ? undefined : badge}>
-      {isStacked && <View style={{ paddingTop: spacing.xs }}>{badge}</View>}
       {children}
+      {isStacked && <View style={{ paddingTop: spacing.xs }}>{badge}</View>}
     </ListRow>
   );
 }

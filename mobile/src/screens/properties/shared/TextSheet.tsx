@@ -3,6 +3,7 @@ import type { TextInputProps } from 'react-native';
 import { z } from 'zod';
 
 import { FormSheet, useAppForm, validateWith } from '../../../components';
+import { useWhileFocused } from '../../../hooks/properties/useWhileFocused';
 import { useOnlineMutation } from '../../../hooks/useOnlineMutation';
 
 interface TextSheetProps {
@@ -21,11 +22,12 @@ interface TextSheetProps {
 /** Edits one value on the server. Closes once it is saved, and keeps the text after a failure. */
 export function TextSheet(props: TextSheetProps): ReactElement {
   const { title, label, hint, inputMode, submitLabel, onClose } = props;
+  const runWhileFocused = useWhileFocused();
   const save = useOnlineMutation(props.sendRequest, {
     errorDisplay: 'inline',
     onSuccess: () => {
       onClose();
-      props.onSaved?.();
+      runWhileFocused(props.onSaved);
     },
   });
   const form = useAppForm({

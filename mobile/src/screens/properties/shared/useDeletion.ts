@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../../components';
+import { useWhileFocused } from '../../../hooks/properties/useWhileFocused';
 import { useOnlineMutation } from '../../../hooks/useOnlineMutation';
 
 interface Deletion {
@@ -15,8 +16,9 @@ interface Deletion {
 export function useDeletion(): (deletion: Deletion) => Promise<void> {
   const { t } = useTranslation(['properties', 'common']);
   const confirm = useConfirm();
+  const runWhileFocused = useWhileFocused();
   const mutation = useOnlineMutation((deletion: Deletion) => deletion.sendRequest(), {
-    onSuccess: (_, deletion) => deletion.onDeleted?.(),
+    onSuccess: (_, deletion) => runWhileFocused(deletion.onDeleted),
   });
   return async (deletion) => {
     const isConfirmed = await confirm({
