@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { chooseFile, expect, PHOTOS, test } from './support';
+import { captureSharedText, chooseFile, expect, PHOTOS, test } from './support';
 
 async function openSettings(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'More' }).click();
@@ -82,4 +82,25 @@ test('the company is deleted only after its name is typed', async ({ company, op
   await expect(page.getByText('The company was deleted.')).toBeVisible();
   await expect(page.getByText(/You were signed out/)).toBeHidden();
   await expect(company.pullRows()).rejects.toThrow(/401/);
+});
+
+test('the shared export link downloads a ZIP file', async ({ company, openPhone }) => {
+  const { page } = await openPhone({ user: company.admin });
+  await openSettings(page);
+
+  await page.getByRole('button', { name: /^Export data/ }).click();
+  const url = await captureSharedText(page.getByRole('button', { name: /^Share download link/ }));
+
+  expect((await page.request.get(url)).headers()['content-type']).toBe('application/zip');
+});
+
+test('a site manager deletes their own account', async ({ company, openPhone }) => {
+  const { page } = await openPhone({ user: company.siteManager });
+  await openSettings(page);
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('button', { name: 'Delete account for good' }).click();
+
+  await expect(page.getByText('Your account was deleted.')).toBeVisible();
+  await expect(company.siteManager.api.get('/sync')).rejects.toThrow(/401/);
 });

@@ -43,7 +43,7 @@ export function ProgressRing(props: ProgressRingProps): ReactElement {
         )}
       </Svg>
       <Text
-        variant={label.length > size / 12 ? 'caption' : 'label'}
+        variant={label.length >= size / 12 ? 'caption' : 'label'}
         color={onHeader ? 'onHeader' : 'text'}
         allowFontScaling={false}
         numberOfLines={1}

@@ -9,7 +9,7 @@ import { OptionSheet, type Option } from './OptionSheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface SelectFieldProps<Value> extends FieldProps {
+interface SelectFieldProps<Value> extends FieldProps {
   value: Value | undefined;
   options: readonly Option<Value>[];
   onChange: (value: Value) => void;

@@ -7,8 +7,9 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
-import { radius, spacing, useAppTheme } from '../theme';
+import { spacing, useAppTheme } from '../theme';
 import { Column } from './layout';
+import { SheetBackground, SheetHandle } from './sheetParts';
 import { useSheetRegistration } from './SheetHost';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
@@ -72,7 +73,8 @@ function VisibleSheet(props: SheetProps): ReactElement {
         <BottomSheet
           // The default would merge all controls into one screen reader element on iOS.
           accessible={false}
-          accessibilityRole="none"
+          accessibilityRole={null}
+          accessibilityLabel={null}
           enablePanDownToClose={!hasUnsavedChanges}
           enableOverDrag={false}
           overDragResistanceFactor={0}
@@ -81,8 +83,8 @@ function VisibleSheet(props: SheetProps): ReactElement {
           topInset={topInset}
           onChange={() => setPhase('open')}
           onClose={onClose}
-          backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
-          handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <Column style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
@@ -114,12 +116,6 @@ export function SheetRows({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-  },
-  handle: { width: 40 },
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   title: { fontSize: 20, lineHeight: 26 },
   footer: { gap: spacing.sm, paddingTop: spacing.xs },

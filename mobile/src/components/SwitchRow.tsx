@@ -5,7 +5,7 @@ import { Switch } from 'react-native-paper';
 import { useAppTheme } from '../theme';
 import { ListRow } from './ListRow';
 
-export interface SwitchRowProps {
+interface SwitchRowProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;

@@ -41,7 +41,12 @@ function useTabBarOptions(): BottomTabNavigationOptions {
     headerShown: false,
     tabBarAllowFontScaling: false,
     tabBarInactiveTintColor: colors.textSecondary,
-    tabBarBadgeStyle: { color: colors.onAccent, fontFamily: fontFamily.semiBold, fontSize: 11 },
+    tabBarBadgeStyle: {
+      end: -8,
+      color: colors.onAccent,
+      fontFamily: fontFamily.semiBold,
+      fontSize: 11,
+    },
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: { ...typography.caption, fontSize: isNarrow ? 11 : 12 },
     tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: 2 },

@@ -27,7 +27,6 @@ export const lightColors = {
   scrim: 'rgba(0, 0, 0, 0.5)',
   overlay: '#000000',
   onOverlay: '#FFFFFF',
-  onOverlaySecondary: '#BFBFBF',
   mark: '#FF3B30',
   ink: '#10239E',
   paper: '#FFFFFF',

@@ -1,5 +1,5 @@
 export type { ColorName } from './colors';
 export { cardEdgeShadow, cardShadow, radius, spacing, touchTarget } from './metrics';
-export { darkTheme, lightTheme, useAppTheme, type AppTheme } from './themes';
+export { darkTheme, lightTheme, useAppTheme } from './themes';
 export { getToneColorName, useToneColors, type Tone } from './tones';
 export { fontFamily, typography, type TextVariant } from './typography';

@@ -2,8 +2,6 @@ import { useStore, type StandardSchemaV1Issue } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 
 import { Button, type ButtonProps } from '../Button';
-import { SelectField, type SelectFieldProps } from '../SelectField';
-import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
 import { TextField, type TextFieldProps } from '../TextField';
 import { useFieldContext, useFormContext } from './contexts';
 
@@ -31,23 +29,6 @@ export function FormTextField(props: Omit<TextFieldProps, 'value'>): ReactElemen
       }}
     />
   );
-}
-
-export function FormSelectField<Value>(
-  props: Omit<SelectFieldProps<Value>, 'value' | 'onChange'>,
-): ReactElement {
-  const field = useFieldContext<Value>();
-  const error = useFieldError();
-  return (
-    <SelectField {...props} value={field.state.value} error={error} onChange={field.handleChange} />
-  );
-}
-
-export function FormSwitchRow(
-  props: Omit<SwitchRowProps, 'value' | 'onValueChange'>,
-): ReactElement {
-  const field = useFieldContext<boolean>();
-  return <SwitchRow {...props} value={field.state.value} onValueChange={field.handleChange} />;
 }
 
 export function SubmitButton(props: Omit<ButtonProps, 'onPress'>): ReactElement {

@@ -1,12 +1,12 @@
 import { createFormHook, revalidateLogic, useStore, type AnyFormApi } from '@tanstack/react-form';
 
 import { fieldContext, formContext } from './contexts';
-import { FormSelectField, FormSwitchRow, FormTextField, SubmitButton } from './fields';
+import { FormTextField, SubmitButton } from './fields';
 
 export const { useAppForm } = createFormHook({
   fieldContext,
   formContext,
-  fieldComponents: { Text: FormTextField, Select: FormSelectField, Switch: FormSwitchRow },
+  fieldComponents: { Text: FormTextField },
   formComponents: { SubmitButton },
 });
 

@@ -104,3 +104,29 @@ test('makes a site manager an administrator after a confirmation', async () => {
 
   expect(await screen.findByText('All properties')).toBeOnTheScreen();
 });
+
+test('asks before unsaved assignments are left', async () => {
+  await renderMember(SITE_MANAGER, { properties: [buildProperty()] });
+  fireEvent.press(screen.getByText('No property assigned'));
+  fireEvent.press(await screen.findByText('Hansa Tower'));
+
+  fireEvent.press(screen.getByLabelText('Back'));
+  fireEvent.press(await screen.findByText('Keep editing'));
+
+  expect(await screen.findByRole('checkbox', { checked: true })).toBeOnTheScreen();
+});
+
+test('resets the PIN of a locked foreman', async () => {
+  const { server } = await renderMember(buildForeman({ pinResetRequired: true }));
+  server.setHandler('PUT /members/foreman-1/pin', () =>
+    server.putRows({ members: [buildForeman()] }),
+  );
+
+  fireEvent.press(screen.getByText('Reset PIN'));
+  fireEvent.changeText(screen.getByLabelText('New PIN'), '2580');
+  fireEvent.press(screen.getByText('Save'));
+
+  await screen.findByText('New PIN saved');
+  await waitFor(() => expect(screen.queryByText('Locked')).toBeNull());
+  expect(server.listRequests('PUT /members/foreman-1/pin')[0].body).toEqual({ pin: '2580' });
+});
