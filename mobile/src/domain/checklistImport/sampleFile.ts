@@ -4,7 +4,7 @@ import type { Locale } from '../../api/types';
 import { getBuiltInTemplates } from '../builtInTemplates';
 
 const HEADERS = { de: ['Bereich', 'Prüfpunkt', 'Art'], en: ['Area', 'Point', 'Kind'] };
-const SHEET_NAMES = { de: 'Prüfliste', en: 'Checklist' };
+const SHEET_NAMES = { de: 'Checkliste', en: 'Checklist' };
 const COLUMN_WIDTHS = [24, 52, 16];
 const POINTS_PER_AREA = 4;
 
