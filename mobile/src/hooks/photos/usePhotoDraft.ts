@@ -74,21 +74,23 @@ export function usePhotoDraft(draftKey: string, options: PhotoDraftOptions): Pho
     }
   }
 
-  async function capture(): Promise<void> {
-    if ((await camera.requestPermission()) !== 'granted') return setProblem('permission');
+  async function capture(): Promise<CaptureProblem | null> {
+    if ((await camera.requestPermission()) !== 'granted') return 'permission';
     editedRef.current = getLatest();
     await save(editedRef.current);
     const key = await takeDraftPhoto(draftKey);
     if (key) editedRef.current = addPhoto(getLatest(), key);
+    return null;
   }
 
   async function takePhoto(): Promise<void> {
     if (isCapturing || getLatest().photoKeys.length >= MAX_PHOTO_COUNT) return;
     setIsCapturing(true);
     setProblem(null);
-    await capture().catch(() => setProblem('photo'));
+    const captureProblem = await capture().catch(() => 'photo' as const);
     // After a cancelled camera, this deletes a draft that was saved only for the capture.
     await update(getLatest());
+    setProblem((storageProblem) => storageProblem ?? captureProblem);
     setIsCapturing(false);
   }
 
