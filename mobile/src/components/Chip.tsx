@@ -1,5 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+// On Android a sheet's pan gesture swallows the swipes of React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { fontFamily, radius, spacing, touchTarget, useAppTheme } from '../theme';
 import { Text } from './Text';
