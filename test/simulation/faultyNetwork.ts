@@ -29,6 +29,7 @@ export class FaultyNetwork {
   beforeRequest: () => void = () => {};
   /** Responses that show a fault in the server or in the phone's requests. */
   readonly unexpectedResponses: string[] = [];
+  fullLoadCount = 0;
   private readonly lateRequests: Send[] = [];
 
   constructor(private readonly random: Random) {}
@@ -65,6 +66,7 @@ export class FaultyNetwork {
       if (response.status !== 200 && !response.body.includes('media_invalid')) {
         this.unexpectedResponses.push(`${response.status} ${response.body}`);
       }
+      if (response.body.includes('"reset":true')) this.fullLoadCount += 1;
       return response;
     };
     const fault = this.hasFaults ? this.random.pickWeighted(FAULT_WEIGHTS) : 'none';

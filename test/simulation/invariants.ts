@@ -108,6 +108,13 @@ async function assertImagesAreStored({ company }: World, rows: ServerRows): Prom
 
 export async function assertInvariants(world: World): Promise<void> {
   for (const phone of world.phones) await assertPhoneEqualsServer(phone);
+  // A needless full load would hide the rows that a broken cursor has skipped.
+  const [adminPhone] = world.phones;
+  assert.equal(
+    adminPhone.network.fullLoadCount,
+    1,
+    'A cursor was refused without a change of access',
+  );
   const rows: ServerRows = await world.company.pullRows();
   await assertSignedInspectionsAreUnchanged(world, rows);
   assertOneTaskPerDefect(rows);

@@ -5,7 +5,7 @@ import type { LocalStore } from '../storage/localStore';
 import { releaseHeldEntries } from '../storage/outbox';
 import { getSyncState } from '../storage/syncState';
 import { createCommands, UNDO_WINDOW_MS, type Commands } from './commands';
-import { evictMedia, prefetchTaskPhotos } from './mediaCache';
+import { evictMedia, prefetchDefectPhotos } from './mediaCache';
 import { SyncScheduler } from './scheduler';
 import { Synchronizer, type SyncState } from './synchronizer';
 
@@ -42,7 +42,7 @@ export async function createSyncEngine(store: LocalStore, client: ApiClient): Pr
   const synchronizer = new Synchronizer(store, client, lastSyncedAt);
   const maintainMedia = createBackgroundTask(async () => {
     await evictMedia(store);
-    await prefetchTaskPhotos(store, client);
+    await prefetchDefectPhotos(store, client);
   });
   const scheduler = new SyncScheduler(synchronizer, maintainMedia);
   let holdTimer: ReturnType<typeof setTimeout> | undefined;

@@ -1,9 +1,9 @@
 import { FAKE_PHOTO } from '../../../test/fakes/fakeAdapters';
 import { buildStructure, recordDefect } from '../../../test/server/inspectionFixture';
-import { buildForeman, buildTask } from '../../../test/server/rows';
+import { buildForeman, buildInspection, buildRating, buildTask } from '../../../test/server/rows';
 import { openSeededEngine } from '../../../test/server/seededEngine';
 import type { LocalStore } from '../storage/localStore';
-import { evictMedia, getMediaUri, prefetchTaskPhotos } from './mediaCache';
+import { evictMedia, getMediaUri, prefetchDefectPhotos } from './mediaCache';
 
 const DOWNLOAD_SIZE = 4;
 const A_YEAR_LATER = Date.parse('2028-01-13T08:00:00Z');
@@ -63,10 +63,27 @@ test("a foreman's open tasks keep their photos for when the signal is lost", asy
     member: buildForeman(),
     rows: { tasks },
   });
-  await prefetchTaskPhotos(store, client);
+  await prefetchDefectPhotos(store, client);
   await evictMedia(store, 0);
   server.isReachable = false;
 
   expect(await getMediaUri(store, client, 'open', 'thumbnail')).toContain('open.full');
   expect(await listStoredKeys(store)).toEqual(['open']);
+});
+
+test("a manager gets the photos of open tasks and of each area's latest defects", async () => {
+  const ids = ['2027-01-04', '2027-01-11'];
+  const { store, client } = await openSeededEngine({
+    rows: {
+      inspections: ids.map((id) => buildInspection({ id, status: 'completed', completedAt: id })),
+      ratings: ids.map((id) =>
+        buildRating({ id, inspectionId: id, result: 'deficient', photoKeys: [id] }),
+      ),
+      tasks: [buildTask({ photoKeys: ['open'] })],
+    },
+  });
+
+  await prefetchDefectPhotos(store, client);
+
+  expect((await listStoredKeys(store)).sort()).toEqual(['2027-01-11', 'open']);
 });

@@ -15,6 +15,18 @@ const OWN_TASK_PHOTO_KEYS = `
   SELECT value FROM tasks, json_each(photoKeys)
   WHERE status IN ('open', 'returned') AND foremanId = ?1`;
 
+/** The newest photos that an inspection can show as "Task still open" or "Deficient last time". */
+const RECENT_DEFECT_PHOTOS = `
+  SELECT value, foundAt FROM tasks, json_each(photoKeys) WHERE status IN ('open', 'returned')
+  UNION
+  SELECT value, ratedAt
+  FROM ratings JOIN inspections AS own ON own.id = inspectionId, json_each(photoKeys)
+  WHERE result = 'deficient' AND own.status = 'completed' AND NOT EXISTS (
+    SELECT 1 FROM inspections
+    WHERE areaId = own.areaId AND status = 'completed' AND completedAt > own.completedAt
+  )
+  ORDER BY foundAt DESC LIMIT 150`;
+
 /** Returns the URI of a file on the phone, which it downloads first if necessary. */
 export async function getMediaUri(
   store: LocalStore,
@@ -41,12 +53,12 @@ export async function getMediaUri(
   return files.getUri(fileName);
 }
 
-/** Downloads a foreman's defect photos while there is a signal. A later call retries failures. */
-export async function prefetchTaskPhotos(store: LocalStore, client: ApiClient): Promise<void> {
+/** Downloads the photos that a round or a rework needs offline. A later call retries failures. */
+export async function prefetchDefectPhotos(store: LocalStore, client: ApiClient): Promise<void> {
   const photos = await store.database.read((reader) =>
     reader.getAll<{ value: string }>(
-      `${OWN_TASK_PHOTO_KEYS} AND value NOT IN (SELECT key FROM media WHERE rendition = 'full')
-       ORDER BY dueDate`,
+      `SELECT value FROM (${OWN_TASK_PHOTO_KEYS} UNION ALL SELECT value FROM (${RECENT_DEFECT_PHOTOS}))
+       WHERE value NOT IN (SELECT key FROM media WHERE rendition = 'full')`,
       [store.member.id],
     ),
   );
