@@ -1,6 +1,7 @@
 from datetime import datetime
 from io import BytesIO
 from threading import Event
+from types import SimpleNamespace
 from zipfile import ZipFile
 
 import pytest
@@ -137,22 +138,49 @@ def test_store_outage_yields_no_complete_archive(resources, company, task_id, mo
         list(archive.stream_archive(resources, company))
 
 
-def test_bytes_keep_flowing_while_the_workbook_is_built(resources, company, monkeypatch):
-    may_build = Event()
+@pytest.fixture
+def blocked_build(monkeypatch):
+    """The workbook's build waits for `may_start`, and sets `has_ended` when it returns."""
+    build = SimpleNamespace(may_start=Event(), has_ended=Event())
 
     def write_workbook_later(*arguments):
-        may_build.wait(timeout=30)
+        build.may_start.wait(timeout=30)
         workbook.write_workbook(*arguments)
+        build.has_ended.set()
 
     monkeypatch.setattr(archive, "write_workbook", write_workbook_later)
     monkeypatch.setattr(archive, "KEEP_ALIVE_SECONDS", 0.01)
+    yield build
+    build.may_start.set()
+    build.has_ended.wait(timeout=30)
+
+
+def test_bytes_keep_flowing_while_the_workbook_is_built(resources, company, blocked_build):
     chunks = archive.stream_archive(resources, company)
 
     early_chunks = [next(chunks), next(chunks)]
-    may_build.set()
+    blocked_build.may_start.set()
 
     assert early_chunks == [b"P", b"K"]
     assert "Tasks" in open_workbook(ZipFile(BytesIO(b"".join([*early_chunks, *chunks]))))
+
+
+def test_cancelled_download_does_not_wait_for_the_workbook(resources, company, blocked_build):
+    chunks = archive.stream_archive(resources, company)
+    next(chunks)
+
+    chunks.close()
+
+    assert not blocked_build.has_ended.is_set()
+
+
+def test_cancelled_build_writes_no_further_rows(resources, company, task_id, tmp_path):
+    cancellation = Event()
+    cancellation.set()
+
+    workbook.write_workbook(resources, company, tmp_path / "export.xlsx", cancellation)
+
+    assert {sheet.max_row for sheet in load_workbook(tmp_path / "export.xlsx")} == {1}
 
 
 def test_link_expires_after_an_hour(client, admin, clock):

@@ -1,10 +1,16 @@
-"""Streams a company's data as a ZIP archive."""
+"""Streams a company's data as a ZIP archive.
+
+A cancelled download closes these generators in the event loop's thread, so their clean-up must
+not wait for other threads.
+"""
 
 from collections.abc import Iterator
-from concurrent.futures import Executor, Future, ThreadPoolExecutor, wait
+from concurrent.futures import Future, ThreadPoolExecutor, wait
+from contextlib import contextmanager
 from io import RawIOBase
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from threading import Event
 from time import localtime
 from typing import Any
 from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
@@ -12,7 +18,7 @@ from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 from app.errors import UpstreamError
 from app.models.company import Company
 from app.resources import Resources
-from app.services.export.files import iterate_file_pages
+from app.services.export.files import ExportFile, iterate_file_pages
 from app.services.export.workbook import write_workbook
 
 WORKBOOK_NAME = "reinblick.xlsx"
@@ -22,6 +28,8 @@ MAX_MISSING_FILE_COUNT = 20
 PARALLEL_READ_COUNT = 8
 CHUNK_SIZE = 1024 * 1024
 KEEP_ALIVE_SECONDS = 15
+# Each build holds a database connection and competes with requests for the interpreter.
+WORKBOOK_EXECUTOR = ThreadPoolExecutor(max_workers=2)
 
 
 class ChunkBuffer(RawIOBase):
@@ -44,18 +52,31 @@ def stream_archive(resources: Resources, company: Company) -> Iterator[bytes]:
     """The workbook is built in a thread while the files are sent."""
     buffer = ChunkBuffer()
     with (
-        TemporaryDirectory() as directory,
-        ThreadPoolExecutor(PARALLEL_READ_COUNT + 1) as executor,
+        start_workbook_build(resources, company) as (build, workbook_path),
         # The content is compressed already, but streaming extractors need deflate's framing.
         ZipFile(buffer, "w", ZIP_DEFLATED, compresslevel=0) as archive,
     ):
-        workbook_path = Path(directory) / WORKBOOK_NAME
-        workbook_build = executor.submit(write_workbook, resources, company, workbook_path)
-        for path, content in read_files(resources, company, executor):
+        for path, content in read_files(resources, company):
             archive.writestr(path, content)
             yield buffer.drain()
-        yield from stream_workbook(archive, buffer, workbook_build, workbook_path)
+        yield from stream_workbook(archive, buffer, build, workbook_path)
     yield buffer.drain()
+
+
+@contextmanager
+def start_workbook_build(
+    resources: Resources, company: Company
+) -> Iterator[tuple[Future[None], Path]]:
+    """Leaving the block cancels an unfinished build. The file is erased once the build ends."""
+    directory = TemporaryDirectory()
+    path = Path(directory.name) / WORKBOOK_NAME
+    cancellation = Event()
+    build = WORKBOOK_EXECUTOR.submit(write_workbook, resources, company, path, cancellation)
+    try:
+        yield build, path
+    finally:
+        cancellation.set()
+        build.add_done_callback(lambda _: directory.cleanup())
 
 
 def stream_workbook(
@@ -74,17 +95,12 @@ def stream_workbook(
                 yield buffer.drain()
 
 
-def read_files(
-    resources: Resources, company: Company, executor: Executor
-) -> Iterator[tuple[str, bytes]]:
+def read_files(resources: Resources, company: Company) -> Iterator[tuple[str, bytes]]:
     """Yield each file's path and content, and last a list of the unreadable ones, if any."""
     missing_paths: list[str] = []
     for page in iterate_file_pages(resources, company):
         for start in range(0, len(page), PARALLEL_READ_COUNT):
-            reads = {
-                file.path: executor.submit(resources.media_store.get_object, file.object_key)
-                for file in page[start : start + PARALLEL_READ_COUNT]
-            }
+            reads = read_in_parallel(resources, page[start : start + PARALLEL_READ_COUNT])
             for path, read in reads.items():
                 try:
                     yield path, read.result()
@@ -94,3 +110,10 @@ def read_files(
                         raise
     if missing_paths:
         yield MISSING_FILES_NAME, "\n".join(missing_paths).encode()
+
+
+def read_in_parallel(resources: Resources, files: list[ExportFile]) -> dict[str, Future[bytes]]:
+    """Return the finished reads by path."""
+    get_object = resources.media_store.get_object
+    with ThreadPoolExecutor(len(files)) as executor:
+        return {file.path: executor.submit(get_object, file.object_key) for file in files}

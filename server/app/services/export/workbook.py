@@ -1,8 +1,10 @@
 """Writes the export's .xlsx file row by row, in constant memory."""
 
+from collections.abc import Iterable, Iterator, Sequence
 from datetime import date, datetime
 from enum import StrEnum
 from pathlib import Path
+from threading import Event
 from typing import Any
 
 from sqlmodel import Session
@@ -13,6 +15,7 @@ from app.models.company import Company
 from app.models.enums import (
     AreaKind,
     InspectionStatus,
+    Locale,
     RatingResult,
     Role,
     TaskEventKind,
@@ -52,30 +55,40 @@ TEXT_KEY_BY_VALUE: dict[StrEnum | bool, str] = {
 }
 
 
-def write_workbook(resources: Resources, company: Company, path: Path) -> None:
-    """Temporary files go beside `path`. All sheets show one snapshot of the database."""
+def write_workbook(resources: Resources, company: Company, path: Path, cancellation: Event) -> None:
+    """Temporary files go beside `path`. All sheets show one snapshot of the database.
+
+    Setting `cancellation` ends the work early and leaves the workbook incomplete.
+    """
     options = {"constant_memory": True, "tmpdir": path.parent, "use_zip64": True}
     with Workbook(path, options) as workbook, resources.begin_transaction() as session:
         session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        writer = SheetWriter(workbook, company)
+        writer = SheetWriter(workbook, company.locale)
         for sheet in SHEETS:
-            writer.write_sheet(session, sheet)
+            writer.write_sheet(sheet, iterate_rows(session, sheet, company, cancellation))
+
+
+def iterate_rows(
+    session: Session, sheet: Sheet, company: Company, cancellation: Event
+) -> Iterator[Sequence[Any]]:
+    statement = sheet.build_statement(company.id).execution_options(yield_per=FETCH_SIZE)
+    with session.connection().execute(statement) as result:
+        while not cancellation.is_set() and (rows := result.fetchmany(FETCH_SIZE)):
+            yield from rows
 
 
 class SheetWriter:
-    def __init__(self, workbook: Workbook, company: Company) -> None:
+    def __init__(self, workbook: Workbook, locale: Locale) -> None:
         self._workbook = workbook
-        self._company = company
-        self._translate = Translator(company.locale).translate
+        self._translate = Translator(locale).translate
         self._header_format = workbook.add_format({"bold": True, "bottom": 1})
         self._date_format = workbook.add_format({"num_format": "yyyy-mm-dd"})
         self._time_format = workbook.add_format({"num_format": "yyyy-mm-dd hh:mm"})
 
-    def write_sheet(self, session: Session, sheet: Sheet) -> None:
+    def write_sheet(self, sheet: Sheet, rows: Iterable[Sequence[Any]]) -> None:
         title = self._translate(sheet.title_key)
         worksheet = self._add_worksheet(sheet, title)
-        statement = sheet.build_statement(self._company.id).execution_options(yield_per=FETCH_SIZE)
-        for index, row in enumerate(session.connection().execute(statement)):
+        for index, row in enumerate(rows):
             part_index, row_index = divmod(index, MAX_ROWS_PER_WORKSHEET)
             if part_index > 0 and row_index == 0:
                 worksheet = self._add_worksheet(sheet, f"{title} {part_index + 1}")
