@@ -6,6 +6,8 @@ from email.headerregistry import Address
 from email.message import EmailMessage
 from email.utils import format_datetime, make_msgid, parseaddr
 
+from email_validator import validate_email
+
 from app.models.enums import Locale
 from app.resources import Resources
 from app.services.templating import render_template
@@ -66,7 +68,7 @@ def build_message(
     message = EmailMessage()
     message["Subject"] = sanitize_header(content.subject)
     message["From"] = sender
-    message["To"] = recipient_email
+    message["To"] = encode_domain(recipient_email)
     message["Date"] = format_datetime(resources.clock())
     message["Message-ID"] = make_msgid(domain=sender.domain)
     message["Auto-Submitted"] = "auto-generated"
@@ -78,6 +80,11 @@ def build_message(
         _, html_part = message.iter_parts()
         html_part.add_related(content.logo.png, "image", "png", cid="<logo>", disposition="inline")
     return message
+
+
+def encode_domain(email: str) -> str:
+    """A domain such as "müller.de" in its ASCII form, which SMTP servers without SMTPUTF8 need."""
+    return validate_email(email, check_deliverability=False).ascii_email or email
 
 
 def sanitize_header(text: str) -> str:

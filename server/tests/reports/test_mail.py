@@ -39,3 +39,11 @@ def test_names_cannot_add_headers_or_addresses(resources, name):
     assert [sender.addr_spec for sender in message["From"].addresses] == [
         "noreply@reinblick.example"
     ]
+
+
+def test_domain_with_an_umlaut_is_sent_in_its_ascii_form(resources):
+    content = MailContent(subject="Subject", heading="Heading")
+
+    message = build_message(resources, Locale.DE, "info@müller.example", content)
+
+    assert b"To: info@xn--mller-kva.example" in message.as_bytes()
