@@ -5,7 +5,7 @@ from datetime import datetime
 
 from sqlalchemy import exists, func, literal
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete, or_, select, update
+from sqlmodel import col, delete, or_, select
 
 from app.models.company import Company, Holiday
 from app.models.enums import Role
@@ -13,7 +13,7 @@ from app.models.member import Member
 from app.models.report import MorningEmail
 from app.resources import Resources
 from app.services.calendar import BERLIN, is_business_day
-from app.services.job_queue import claim_job, is_last_attempt
+from app.services.job_queue import claim_job, record_failure
 from app.services.mail import build_message
 from app.services.morning_summary import create_morning_summary
 
@@ -29,16 +29,15 @@ def send_morning_emails(resources: Resources) -> None:
         return
     schedule_morning_emails(resources, now)
     while job := claim_job(resources, MorningEmail, col(MorningEmail.day) == now.date()):
-        try:
-            send_summary(resources, job)
-        except Exception:
-            logger.exception("the morning e-mail of member %s was not sent", job.member_id)
-            if not is_last_attempt(job):
-                continue
+        is_done = send_summary(resources, job)
         with resources.begin_transaction() as session:
-            session.exec(
-                update(MorningEmail).where(col(MorningEmail.id) == job.id).values(due_at=None)
-            )
+            # The job is gone if its member deleted their account meanwhile.
+            if (stored := session.get(MorningEmail, job.id)) is None:
+                continue
+            if is_done:
+                stored.due_at = None
+            else:
+                record_failure(stored, resources.clock())
 
 
 def schedule_morning_emails(resources: Resources, now: datetime) -> None:
@@ -53,17 +52,22 @@ def schedule_morning_emails(resources: Resources, now: datetime) -> None:
         .order_by(col(Member.id))
         .add_columns(func.gen_random_uuid(), literal(day), literal(now), literal(0))
     )
-    columns = ["company_id", "member_id", "id", "day", "due_at", "attempt_count"]
+    columns = ["company_id", "member_id", "id", "day", "due_at", "failure_count"]
     with resources.begin_transaction() as session:
         session.exec(delete(MorningEmail).where(col(MorningEmail.day) < day))
         session.exec(insert(MorningEmail).from_select(columns, members).on_conflict_do_nothing())
 
 
-def send_summary(resources: Resources, job: MorningEmail) -> None:
-    with resources.begin_transaction() as session:
-        member = session.get_one(Member, job.member_id)
-        content = create_morning_summary(session, member, job.day)
-    if content and member.email and member.active and member.morning_email_enabled:
-        resources.mailer.send_message(
-            build_message(resources, member.locale, member.email, content)
-        )
+def send_summary(resources: Resources, job: MorningEmail) -> bool:
+    """Return False after a failure. A summary with nothing to say counts as done."""
+    try:
+        with resources.begin_transaction() as session:
+            member = session.get_one(Member, job.member_id)
+            content = create_morning_summary(session, member, job.day)
+        if content and member.email and member.active and member.morning_email_enabled:
+            message = build_message(resources, member.locale, member.email, content)
+            resources.mailer.send_message(message)
+    except Exception:
+        logger.exception("the morning e-mail of member %s was not sent", job.member_id)
+        return False
+    return True

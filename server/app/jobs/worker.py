@@ -12,7 +12,7 @@ from app.resources import Resources
 from app.services.administration.holidays import extend_public_holidays
 from app.services.calendar import BERLIN
 from app.services.cleanup import run_cleanup
-from app.services.object_deletion import erase_pending_objects
+from app.services.erasure import erase_deleted_data
 from app.services.reports.scheduling import schedule_due_reports
 from app.services.reports.versions import erase_replaced_versions
 
@@ -26,7 +26,7 @@ TRIGGER_BY_JOB: dict[Callable[[Resources], None], CronTrigger] = {
     schedule_due_reports: EVERY_FIVE_MINUTES,
     process_due_reports: EVERY_FIVE_SECONDS,
     send_morning_emails: EVERY_FIVE_MINUTES,
-    erase_pending_objects: EVERY_FIVE_MINUTES,
+    erase_deleted_data: EVERY_FIVE_MINUTES,
     extend_public_holidays: NIGHTLY,
     erase_replaced_versions: NIGHTLY,
     run_cleanup: NIGHTLY,

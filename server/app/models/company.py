@@ -37,12 +37,14 @@ class Holiday(SyncedRecord, table=True):
 
 
 class PendingDeletion(SQLModel, table=True):
-    """Objects to erase from the media store. The row remains until that has succeeded."""
+    """Data that the worker has yet to erase. The row remains until that has succeeded."""
 
     __tablename__ = "pending_deletion"
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     object_prefix: str
+    # Set for a deleted company, whose rows are erased before its objects.
+    company_id: UUID | None = None
     # Set for one upload's objects, which must stay if a phone uploads that key again.
-    media_key: UUID | None = None
+    media_key: UUID | None = Field(default=None, index=True)
     created_at: dt.datetime

@@ -45,9 +45,9 @@ class MonthlyReport(SyncedRecord, table=True):
 class QueuedJob(CompanyRecord):
     """Work that `app.services.job_queue` hands to one worker at a time."""
 
-    # None once the job has succeeded or used up its attempts.
+    # None once the job has succeeded or used up its retries.
     due_at: datetime | None = None
-    attempt_count: int = 0
+    failure_count: int = 0
 
 
 def create_due_index(table_name: str) -> Index:
@@ -80,7 +80,6 @@ class ReportDelivery(QueuedJob, table=True):
     # Not a foreign key: the recipient can be removed while a retry is due.
     recipient_id: UUID
     sent_at: datetime | None = None
-    has_failed: bool = False
 
 
 class MorningEmail(QueuedJob, table=True):

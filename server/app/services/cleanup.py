@@ -12,8 +12,8 @@ from app.models.inspection import Inspection, Rating
 from app.models.media import Media
 from app.models.task import TaskEvent
 from app.resources import Resources
+from app.services.erasure import erase_deleted_data
 from app.services.media import get_media_prefix
-from app.services.object_deletion import erase_pending_objects
 
 # A phone can upload a photo and then stay offline for weeks before it pushes the change.
 UNREFERENCED_UPLOAD_LIFETIME = timedelta(days=90)
@@ -32,7 +32,7 @@ def run_cleanup(resources: Resources) -> None:
         ).all()
     for company_id in company_ids:
         delete_unreferenced_uploads(resources, company_id, cutoff)
-    erase_pending_objects(resources)
+    erase_deleted_data(resources)
 
 
 def select_unreferenced_keys(company_id: UUID, cutoff: datetime) -> CompoundSelect[UUID]:

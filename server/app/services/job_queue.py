@@ -1,10 +1,10 @@
 """Hands due `QueuedJob` rows to workers.
 
-A claim commits the job's next attempt before the work starts. While one worker is busy with a job
-no other finds it due, no lock or connection is held, and a job whose worker died is simply retried.
+A claim commits a lease before the work starts. No other worker finds the job due while the lease
+lasts, no lock or connection is held, and the job of a worker that died is due again when it ends.
 """
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import TypeVar
 
 from sqlalchemy import ColumnElement
@@ -15,6 +15,8 @@ from app.resources import Resources
 
 JobT = TypeVar("JobT", bound=QueuedJob)
 
+# Longer than a delivery in which every S3 request and SMTP command reaches its timeout.
+LEASE_DURATION = timedelta(minutes=10)
 RETRY_INTERVAL = timedelta(hours=1)
 MAX_RETRY_COUNT = 3
 
@@ -22,7 +24,10 @@ MAX_RETRY_COUNT = 3
 def claim_job(
     resources: Resources, model: type[JobT], *conditions: ColumnElement[bool]
 ) -> JobT | None:
-    """Return the job that has been due longest. The caller clears `due_at` when it is done."""
+    """Return the job that has been due longest.
+
+    The caller ends the lease: it clears `due_at`, or calls `record_failure`.
+    """
     now = resources.clock()
     statement = (
         select(model)
@@ -34,10 +39,11 @@ def claim_job(
     with resources.begin_transaction() as session:
         job = session.exec(statement).first()
         if job is not None:
-            job.attempt_count += 1
-            job.due_at = now + RETRY_INTERVAL
+            job.due_at = now + LEASE_DURATION
     return job
 
 
-def is_last_attempt(job: QueuedJob) -> bool:
-    return job.attempt_count > MAX_RETRY_COUNT
+def record_failure(job: QueuedJob, now: datetime) -> None:
+    """Schedule a retry, or clear `due_at` when none is left. `job` must be in a session."""
+    job.failure_count += 1
+    job.due_at = now + RETRY_INTERVAL if job.failure_count <= MAX_RETRY_COUNT else None

@@ -161,7 +161,37 @@ def test_work_of_a_killed_worker_is_finished_by_the_next(
         with pytest.raises(ProcessKilled):
             worker.run_january()
 
-    worker.run(hours=1)
+    worker.run(minutes=10)
 
     assert worker.load_report().status is ReportStatus.SENT
     assert len(mailer.messages) == 1
+
+
+def test_attempt_of_a_killed_worker_uses_up_no_retry(
+    worker, mailer, factory, property_, refused_addresses, monkeypatch
+):
+    factory.create_recipient(property_, "typo@example.com")
+    with monkeypatch.context() as patch:
+        patch.setattr(mailer, "send_message", kill_process)
+        with pytest.raises(ProcessKilled):
+            worker.run_january()
+
+    for _ in range(5):
+        worker.run(hours=1)
+
+    assert len(refused_addresses) == 4
+
+
+def test_build_that_fails_after_its_lease_leaves_the_sent_report_alone(
+    worker, mailer, media_store, recipient, monkeypatch
+):
+    def fail_after_another_worker(*_):
+        monkeypatch.undo()
+        worker.run(hours=1)
+        raise UpstreamError("the object store timed out")
+
+    monkeypatch.setattr(media_store, "put_object", fail_after_another_worker)
+
+    report = worker.run_january()
+
+    assert (report.status, report.failure_reason, len(mailer.messages)) == ("sent", None, 1)

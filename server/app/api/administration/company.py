@@ -3,8 +3,8 @@ from fastapi import APIRouter, BackgroundTasks
 from app.api.dependencies import CallerDep
 from app.models.enums import Role
 from app.schemas.company import CompanyDeletion, CompanyUpdate, Subscription
-from app.services.administration import company, deletion
-from app.services.object_deletion import erase_pending_objects
+from app.services.administration import company
+from app.services.erasure import erase_deleted_data
 
 router = APIRouter(prefix="/company", tags=["company"])
 
@@ -28,5 +28,5 @@ def get_subscription(caller: CallerDep) -> Subscription:
 @router.post("/delete", status_code=204)
 def delete_company(body: CompanyDeletion, caller: CallerDep, background: BackgroundTasks) -> None:
     with caller.begin_write(Role.ADMIN, allow_expired=True) as context:
-        deletion.delete_company(context, body.confirmation)
-    background.add_task(erase_pending_objects, caller.resources)
+        company.delete_company(context, body.confirmation)
+    background.add_task(erase_deleted_data, caller.resources)

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from app.api.dependencies import CallerDep
 from app.schemas.company import ProfileUpdate
-from app.services.administration import deletion
+from app.services.administration import account_deletion
 
 router = APIRouter(prefix="/me", tags=["profile"])
 
@@ -16,4 +16,4 @@ def update_profile(body: ProfileUpdate, caller: CallerDep) -> None:
 @router.delete("", status_code=204)
 def delete_account(caller: CallerDep) -> None:
     with caller.begin_write(allow_expired=True) as context:
-        deletion.delete_account(context)
+        account_deletion.delete_account(context)

@@ -12,7 +12,7 @@ from app.models.property import Property, Recipient
 from app.models.report import MonthlyReport, ReportDelivery, ReportVersion
 from app.resources import Resources
 from app.schemas.report_data import ReportData
-from app.services.job_queue import is_last_attempt
+from app.services.job_queue import record_failure
 from app.services.pdf.documents import render_report_pdf
 from app.services.pdf.images import get_image_object_key
 from app.services.reports import versions
@@ -28,7 +28,7 @@ def build_version(resources: Resources, version: ReportVersion) -> bool:
     try:
         data = store_documents(resources, version)
     except Exception:
-        logger.exception("attempt %d of report %s failed", version.attempt_count, version.report_id)
+        logger.exception("the build of report %s failed", version.report_id)
         record_build_failure(resources, version)
         return False
     try:
@@ -63,7 +63,7 @@ def publish_version(resources: Resources, version: ReportVersion, data: ReportDa
             return
         if count_inspections(session, report) != len(data.inspections):
             # An inspection arrived during the build. Nothing was sent yet, so build again.
-            version.due_at, version.attempt_count = resources.clock(), version.attempt_count - 1
+            version.due_at = resources.clock()
             return
         version.due_at = None
         version.snapshot = data.model_dump(mode="json")
@@ -106,9 +106,11 @@ def create_deliveries(
 
 def record_build_failure(resources: Resources, version: ReportVersion) -> None:
     with versions.update_report(resources, version) as (session, report):
-        if report is None:
+        stored = session.get_one(ReportVersion, version.id)
+        # Another worker can have finished the version after this one's lease ended.
+        if report is None or stored.due_at is None:
             return
+        record_failure(stored, resources.clock())
         report.failure_reason = ReportFailure.BUILD_FAILED
-        if is_last_attempt(version):
+        if stored.due_at is None:
             report.status = ReportStatus.FAILED
-            session.get_one(ReportVersion, version.id).due_at = None

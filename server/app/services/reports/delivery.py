@@ -13,7 +13,7 @@ from app.resources import Resources
 from app.schemas.reports import DeliveryState, DeliveryStatus
 from app.services import access
 from app.services.context import Context
-from app.services.job_queue import is_last_attempt
+from app.services.job_queue import record_failure
 from app.services.reports.report_mail import build_report_message
 from app.services.reports.versions import update_report
 
@@ -35,13 +35,12 @@ def deliver_report(resources: Resources, delivery: ReportDelivery) -> bool:
     is_sent = recipient is not None and send_report(resources, report, version, recipient)
     with update_report(resources, version) as (session, current_report):
         stored = session.get_one(ReportDelivery, delivery.id)
-        stored.has_failed = not is_sent
-        if is_sent:
-            stored.sent_at = resources.clock()
-        if is_sent or is_last_attempt(delivery):
-            stored.due_at = None
         if recipient is None:
             session.delete(stored)
+        elif is_sent:
+            stored.sent_at, stored.due_at = resources.clock(), None
+        elif stored.sent_at is None:
+            record_failure(stored, resources.clock())
         if current_report is not None:
             statement = select(ReportDelivery).where(ReportDelivery.version_id == version.id)
             update_status(current_report, session.exec(statement).all())
@@ -65,7 +64,7 @@ def update_status(report: MonthlyReport, deliveries: Sequence[ReportDelivery]) -
     report.sent_at = max(sent_times, default=None)
     if not deliveries:
         report.failure_reason = ReportFailure.NO_RECIPIENTS
-    elif any(delivery.has_failed for delivery in deliveries):
+    elif any(delivery.failure_count and not delivery.sent_at for delivery in deliveries):
         report.failure_reason = ReportFailure.SEND_FAILED
     else:
         report.failure_reason = None
@@ -96,6 +95,8 @@ def list_deliveries(context: Context, report_id: UUID) -> list[DeliveryState]:
 
 
 def get_delivery_status(delivery: ReportDelivery) -> DeliveryStatus:
-    if delivery.due_at is not None:
-        return "retrying" if delivery.has_failed else "pending"
-    return "failed" if delivery.has_failed else "sent"
+    if delivery.sent_at is not None:
+        return "sent"
+    if delivery.due_at is None:
+        return "failed"
+    return "retrying" if delivery.failure_count else "pending"

@@ -1,14 +1,11 @@
-"""Erasing a member's account, or a company with everything it has stored."""
+"""Erases a member's own account."""
 
-from sqlmodel import col, delete, or_, select, update
+from sqlmodel import col, or_, select, update
 
-from app.errors import ApiError, ErrorCode
-from app.models.company import Company, PendingDeletion
 from app.models.enums import InspectionStatus
 from app.models.inspection import Inspection
 from app.models.task import Task, TaskEvent
 from app.services.administration.properties import assign_properties
-from app.services.administration.records import normalize_text
 from app.services.administration.team import deactivate_member
 from app.services.context import Context
 from app.services.translation import Translator
@@ -43,13 +40,3 @@ def anonymize_task_history(context: Context, placeholder: str) -> None:
         update(TaskEvent).where(*is_own_event).values(member_id=None, member_name=placeholder),
     ):
         context.session.exec(statement)
-
-
-def delete_company(context: Context, confirmation: str) -> None:
-    """Erase the rows, and record in the same transaction that the files must follow."""
-    company = context.company
-    if normalize_text(confirmation) != normalize_text(company.name):
-        message = "confirmation differs from the company's name"
-        raise ApiError(ErrorCode.CONFIRMATION_MISMATCH, message, fields=["confirmation"])
-    context.session.exec(delete(Company).where(col(Company.id) == company.id))
-    context.session.add(PendingDeletion(object_prefix=f"{company.id}/", created_at=context.now))
