@@ -33,6 +33,7 @@ def test_access_can_still_be_restored_and_revoked(admin, foreman):
     assert admin.post(f"{path}/link").is_success
     assert admin.put(f"{path}/pin", {"pin": "1234"}).is_success
     assert admin.post(f"{path}/deactivate").is_success
+    assert admin.post(f"{path}/reactivate").is_success
 
 
 def test_profile_export_and_deletion_still_work(client, admin, site_manager):

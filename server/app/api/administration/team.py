@@ -69,7 +69,7 @@ def deactivate_member(member_id: UUID, caller: CallerDep) -> None:
 
 @router.post("/{member_id}/reactivate", status_code=204)
 def reactivate_member(member_id: UUID, caller: CallerDep) -> None:
-    with caller.begin_write(Role.ADMIN) as context:
+    with caller.begin_write(Role.ADMIN, allow_expired=True) as context:
         team.reactivate_member(context, member_id)
 
 
