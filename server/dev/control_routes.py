@@ -12,6 +12,7 @@ from sqlmodel import SQLModel
 from app.api.dependencies import ResourcesDep
 from app.clock import get_system_time
 from app.jobs.worker import run_due_jobs
+from app.services.reports.scheduling import CATCH_UP_MONTH_COUNT
 from dev import demo
 from dev.smtp_sink import get_body
 
@@ -68,7 +69,8 @@ def create_control_router(clock: AdjustableClock, messages: list[EmailMessage]) 
 
     @router.post("/demo")
     def seed_demo(resources: ResourcesDep) -> dict[str, str]:
-        demo.seed_demo_company(resources)
+        # Reports are slow to build, so tests get only those that the worker would catch up on.
+        demo.seed_demo_company(resources, report_month_count=1 + CATCH_UP_MONTH_COUNT)
         return {
             "adminEmail": demo.DEMO_ADMIN_EMAIL,
             "siteManagerEmail": demo.DEMO_SITE_MANAGER_EMAIL,

@@ -6,7 +6,6 @@ from app.jobs.monthly_reports import run_month
 from app.resources import Resources
 from app.services.calendar import add_months
 from app.services.reports.scheduling import (
-    CATCH_UP_MONTH_COUNT,
     get_latest_due_month,
     get_send_time,
 )
@@ -17,10 +16,10 @@ class DiscardingMailer:
         pass
 
 
-def seed_reports(resources: Resources, company_id: UUID) -> None:
-    """Build the reports that the worker would otherwise catch up on, as if sent on time."""
+def seed_reports(resources: Resources, company_id: UUID, month_count: int) -> None:
+    """Build the reports of the last `month_count` months, as if they were sent on time."""
     latest_month = get_latest_due_month(resources.clock())
-    for offset in range(-CATCH_UP_MONTH_COUNT, 1):
+    for offset in range(1 - month_count, 1):
         send_report_month(resources, company_id, add_months(latest_month, offset))
 
 

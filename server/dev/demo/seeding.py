@@ -30,7 +30,9 @@ from dev.demo.schedule import (
 )
 
 
-def seed_demo_company(resources: Resources) -> None:
+def seed_demo_company(
+    resources: Resources, report_month_count: int = content.HISTORY_MONTH_COUNT
+) -> None:
     """Create the company with six months of work that end at `resources.clock()`."""
     with resources.begin_transaction() as session:
         company = structure.store_company(session, resources.clock())
@@ -46,7 +48,7 @@ def seed_demo_company(resources: Resources) -> None:
         )
         builder = InspectionBuilder(plan, stored, images)
         PropertySeeder(resources, team, holidays, builder).seed_work()
-    seed_reports(resources, company.id)
+    seed_reports(resources, company.id, report_month_count)
 
 
 def push_changes(resources: Resources, member: Member, changes: Sequence[Change]) -> None:
