@@ -33,6 +33,7 @@ class Batch:
         self._inspections: dict[UUID, Inspection] = {}
         self._areas: dict[UUID, Area] = {}
         self._properties: dict[UUID, Property] = {}
+        self._point_ids: dict[UUID, set[str]] = {}
 
     def load_inspections(self, changes: Sequence[InspectionChange]) -> None:
         """Rows of other companies are loaded too, so that their ids are refused, not reused."""
@@ -88,6 +89,18 @@ class Batch:
             if inspection.area_id == area_id and inspection.status is InspectionStatus.IN_PROGRESS:
                 return inspection
         return None
+
+    def get_point_ids(self, inspection: Inspection) -> set[str]:
+        """The points on the checklist of an inspection in progress."""
+        if inspection.id not in self._point_ids:
+            self._point_ids[inspection.id] = {item["pointId"] for item in inspection.checklist}
+        return self._point_ids[inspection.id]
+
+    def extend_checklist(self, inspection: Inspection, items: list[dict[str, str]]) -> None:
+        point_ids = {item["pointId"] for item in inspection.checklist}
+        new_items = [item for item in items if item["pointId"] not in point_ids]
+        inspection.checklist = inspection.checklist + new_items
+        self._point_ids.pop(inspection.id, None)
 
     def is_alias(self, inspection_id: UUID) -> bool:
         return inspection_id in self._aliases

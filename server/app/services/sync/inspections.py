@@ -73,10 +73,7 @@ def start_inspection(batch: Batch, change: StartInspection) -> UUID:
     else:
         batch.add_alias(change.inspection_id, inspection)
     # A joining phone may know points that the first one did not; its ratings need them.
-    known_ids = {item["pointId"] for item in inspection.checklist}
-    inspection.checklist = inspection.checklist + [
-        item for item in build_checklist(change.checklist) if item["pointId"] not in known_ids
-    ]
+    batch.extend_checklist(inspection, build_checklist(change.checklist))
     return inspection.id
 
 
@@ -86,7 +83,7 @@ def rate_point(batch: Batch, change: RatePoint) -> None:
         raise create_discarded_error(change.inspection_id)
     require_in_progress(inspection)
     point_id = str(change.point_id)
-    if not any(item["pointId"] == point_id for item in inspection.checklist):
+    if point_id not in batch.get_point_ids(inspection):
         raise ApiError(ErrorCode.INVALID_INPUT, f"pointId {point_id} is not on the checklist")
     link_media(batch.context, change.photo_keys, inspection.property_id)
     batch.rating_buffer.add_rating(inspection, get_rating_columns(batch, change))
