@@ -17,6 +17,7 @@ from app.resources import Resources
 from app.schemas.media import SignedUrl
 from app.services import access
 from app.services.context import Caller, Context
+from app.services.erasure import cancel_media_erasure
 from app.services.images import EncodedImage, encode_renditions, get_image_format
 
 SIGNED_URL_LIFETIME = timedelta(minutes=10)
@@ -53,6 +54,7 @@ def store_upload(caller: Caller, key: UUID, kind: MediaKind, file: BinaryIO) -> 
             if existing.company_id != context.company.id:
                 raise access.create_not_found_error(Media, key)
             return
+        cancel_media_erasure(context.session, key)
     image = encode_renditions(file, kind)
     media = Media(
         id=key,
