@@ -13,7 +13,7 @@ export { ErrorBanner } from './ErrorBanner';
 export { ErrorState } from './ErrorState';
 export { FormSheet } from './form/FormSheet';
 export { emailInputProps } from './form/inputProps';
-export { emailAddress, requiredText } from './form/schemas';
+export { emailAddress, requiredText, z } from './form/schemas';
 export { useAppForm, useIsFormDirty, validateWith } from './form/useAppForm';
 export { groupRows } from './groupRows';
 export { Header, TabHeader } from './Header';

@@ -1,4 +1,4 @@
-import type { Browser } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 
 import { STORAGE_KEYS } from '../../../dev/browser/storageKeys';
 import type { PermissionStatus } from '../../../mobile/src/adapters/types';
@@ -18,6 +18,8 @@ export interface PhoneOptions {
   deviceScaleFactor?: number;
   /** A deep link, such as `/f/<token>`. */
   path?: string;
+  /** Runs before the app loads, to intercept its first requests. */
+  beforeStart?(page: Page): Promise<unknown>;
 }
 
 /** What the app and the stand-ins have stored after a sign-in. */
@@ -35,7 +37,7 @@ function createLocalStorage(apiUrl: string, { user, language = 'en' }: PhoneOpti
 
 /** One browser context is one phone: a second tab could not open the same SQLite database. */
 export async function createPhone(browser: Browser, server: TestServer, options: PhoneOptions) {
-  const { user, language = 'en', path = '/', ...displayOptions } = options;
+  const { user, language = 'en', path = '/', beforeStart, ...displayOptions } = options;
   const origin = new URL(process.env.PREVIEW_URL!).origin;
   const context = await browser.newContext({
     ...displayOptions,
@@ -52,6 +54,7 @@ export async function createPhone(browser: Browser, server: TestServer, options:
   const setOffline = await controlConnectivity(context, server.url);
   await context.clock.setSystemTime(await server.getTime());
   const page = await context.newPage();
+  await beforeStart?.(page);
   await page.goto(path);
 
   return {

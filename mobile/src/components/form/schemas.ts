@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export { z };
+
 const EMAIL_MAX_LENGTH = 254;
 
 export function requiredText(maxLength: number): z.ZodString {
