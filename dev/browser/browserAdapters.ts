@@ -22,11 +22,20 @@ import { getFileName, openIndexedDbFileStore } from './indexedDbFileStore';
 import { STORAGE_KEYS } from './storageKeys';
 import { TextScanner } from './TextScanner';
 
+function getCameraPermission(): PermissionStatus {
+  return (
+    (localStorage.getItem(STORAGE_KEYS.cameraPermission) as PermissionStatus | null) ?? 'granted'
+  );
+}
+
 /** In a browser, expo-image-picker opens a file chooser, so photos pass the real downscaling. */
 const fileChooserCamera: Camera = {
-  ...createCamera(async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer())),
-  requestPermission: async () =>
-    (localStorage.getItem(STORAGE_KEYS.cameraPermission) as PermissionStatus | null) ?? 'granted',
+  ...createCamera((uri) => ({
+    bytes: async () => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+    delete: () => URL.revokeObjectURL(uri),
+  })),
+  requestPermission: async () => getCameraPermission(),
+  hasPermission: async () => getCameraPermission() === 'granted',
   openSettings: async () => localStorage.removeItem(STORAGE_KEYS.cameraPermission),
 };
 

@@ -51,6 +51,7 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
     billing: createFakeBilling('unavailable'),
     camera: {
       requestPermission: jest.fn(async () => 'granted' as const),
+      hasPermission: jest.fn(async () => false),
       takePhoto: jest.fn(async () => FAKE_PHOTO),
       getPendingPhoto: jest.fn(async () => null),
       openSettings: jest.fn(async () => {}),

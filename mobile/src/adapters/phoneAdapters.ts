@@ -20,7 +20,7 @@ export function createPhoneAdapters(apiUrl: string): Adapters {
   return {
     apiUrl,
     billing,
-    camera: createCamera((uri) => new File(uri).bytes()),
+    camera: createCamera((uri) => new File(uri)),
     clock: { now: () => Date.now() },
     databases,
     documentPicker,

@@ -21,6 +21,8 @@ export interface CapturedImage {
 export interface Camera {
   /** Shows the system prompt unless the user has already decided. Also covers the scanner. */
   requestPermission(): Promise<PermissionStatus>;
+  /** Never prompts. On Android, `requestPermission` changes the app state even without a prompt. */
+  hasPermission(): Promise<boolean>;
   /**
    * Returns a JPEG of at most 1600 px on its long edge, or null when the user cancels.
    * Rejects when the camera's file is empty or truncated.

@@ -12,7 +12,8 @@ jest.mock('expo-image-manipulator', () => ({
 
 const COMPLETE_JPEG = new Uint8Array([0xff, 0xd8, 0xff, 0xda, 1, 2, 0xff, 0xd9]);
 
-const camera = createCamera(async () => COMPLETE_JPEG);
+const original = { bytes: jest.fn(async () => COMPLETE_JPEG), delete: jest.fn() };
+const camera = createCamera(() => original);
 const picker = jest.mocked(ImagePicker);
 const PICKED = { canceled: false, assets: [{ uri: 'file:///cache/original.jpg' }] };
 
@@ -54,11 +55,37 @@ test.each([
   expect(photo).toMatchObject({ uri: 'file:///cache/saved.jpeg', mimeType: 'image/jpeg' });
 });
 
+test('checking the permission does not request it', async () => {
+  picker.getCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+
+  expect(await camera.hasPermission()).toBe(false);
+  expect(picker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('the full-size original is deleted after downscaling', async () => {
+  picker.launchCameraAsync.mockResolvedValue(PICKED);
+  mockDecodedSize(4000, 3000);
+
+  await camera.takePhoto();
+
+  expect(original.delete).toHaveBeenCalledTimes(1);
+});
+
+test('the photo is kept when its original cannot be deleted', async () => {
+  picker.launchCameraAsync.mockResolvedValue(PICKED);
+  mockDecodedSize(4000, 3000);
+  original.delete.mockImplementationOnce(() => {
+    throw new Error('Permission denied');
+  });
+
+  expect(await camera.takePhoto()).toMatchObject({ uri: 'file:///cache/saved.jpeg' });
+});
+
 test('a truncated photo is refused', async () => {
   picker.launchCameraAsync.mockResolvedValue(PICKED);
-  const failingCamera = createCamera(async () => COMPLETE_JPEG.slice(0, -2));
+  original.bytes.mockResolvedValueOnce(COMPLETE_JPEG.slice(0, -2));
 
-  await expect(failingCamera.takePhoto()).rejects.toThrow('truncated');
+  await expect(camera.takePhoto()).rejects.toThrow('truncated');
 });
 
 test('cancelling the camera returns null', async () => {

@@ -1,4 +1,5 @@
 import {
+  getCameraPermissionsAsync,
   getPendingResultAsync,
   launchCameraAsync,
   requestCameraPermissionsAsync,
@@ -12,14 +13,32 @@ import { downscaleImage } from './downscale';
 
 const PHOTO_MAX_EDGE_PX = 1600;
 
-/** `readBytes` loads the file at a URI that the picker has returned. */
-export function createCamera(readBytes: (uri: string) => Promise<Uint8Array>): Camera {
+/** The temporary file that the picker has written. */
+interface OriginalFile {
+  bytes(): Promise<Uint8Array>;
+  delete(): void;
+}
+
+/** The original takes several megabytes of the cache and may hold the location. */
+function deleteOriginal(file: OriginalFile): void {
+  try {
+    file.delete();
+  } catch {
+    // The system clears the cache eventually, and the photo must not be lost over this.
+  }
+}
+
+export function createCamera(openFile: (uri: string) => OriginalFile): Camera {
   async function extractPhoto(result: ImagePickerResult): Promise<CapturedImage | null> {
     const uri = result.assets?.[0]?.uri;
     if (!uri) return null;
+    const original = openFile(uri);
     // Downscaling would turn a truncated file into a valid, half-blank one.
-    if (isTruncatedJpeg(await readBytes(uri))) throw new Error(`The photo at ${uri} is truncated`);
-    return downscaleImage(uri, PHOTO_MAX_EDGE_PX, 'image/jpeg');
+    if (isTruncatedJpeg(await original.bytes()))
+      throw new Error(`The photo at ${uri} is truncated`);
+    const photo = await downscaleImage(uri, PHOTO_MAX_EDGE_PX, 'image/jpeg');
+    deleteOriginal(original);
+    return photo;
   }
 
   return {
@@ -29,6 +48,7 @@ export function createCamera(readBytes: (uri: string) => Promise<Uint8Array>): C
       return canAskAgain ? 'denied' : 'blocked';
     },
 
+    hasPermission: async () => (await getCameraPermissionsAsync()).granted,
     takePhoto: async () => extractPhoto(await launchCameraAsync({ mediaTypes: 'images' })),
 
     async getPendingPhoto() {
