@@ -35,6 +35,22 @@ test('a 30-point inspection with 5 photos syncs in 8 requests, media first', asy
   ]);
 });
 
+test("the announcement of the phone's own push causes no second pull", async () => {
+  const phone = await openSeededEngine({ rows: buildStructure() });
+  await phone.commands.ratePoint('area-1', OK);
+  phone.server.requests.length = 0;
+  phone.server.setHandler('POST /sync', ({ body }) => {
+    const response = phone.server.receiveChanges(body as never);
+    phone.server.putRows({});
+    void phone.scheduler.pullNow(response.revision);
+    return response;
+  });
+
+  await phone.sync();
+
+  expect(phone.server.listRequests('GET /sync')).toHaveLength(1);
+});
+
 test('a disconnect between upload and push loses nothing', async () => {
   const phone = await openSeededEngine({ rows: buildStructure() });
   const photoKey = await recordDefect(phone);

@@ -30,6 +30,7 @@ export class Synchronizer {
   readonly state: StoreApi<SyncState>;
   // Uploads run outside this mutex, so a slow one does not delay a pull.
   private readonly exchangeMutex = new Mutex();
+  private pullCount = 0;
 
   constructor(
     private readonly store: LocalStore,
@@ -48,24 +49,37 @@ export class Synchronizer {
 
   /** Uploads, pushes and pulls. Rejects when another pass is needed. Passes must not overlap. */
   runPass(): Promise<void> {
-    const { store, client } = this;
+    const { store, client, exchangeMutex } = this;
+    let pullCountAtPush = Infinity;
     return new SyncPass({
       listQueues: () => store.database.read(listQueues),
       upload: (subjectId, uploads) => this.upload(subjectId, uploads),
-      push: (changes) => this.exchangeMutex.runExclusive(() => pushBatch(store, client, changes)),
-      pull: () => this.pull(),
+      push: (changes) =>
+        exchangeMutex.runExclusive(() => {
+          pullCountAtPush = this.pullCount;
+          return pushBatch(store, client, changes);
+        }),
+      // The server announces a push to its sender too, whose pull may then come first.
+      pull: () =>
+        exchangeMutex.runExclusive(async () => {
+          if (this.pullCount <= pullCountAtPush) await this.runPull();
+        }),
     }).run();
   }
 
   /** Skips the request when the phone has already reached `revision`. */
   pull(revision = Infinity): Promise<void> {
-    const { database } = this.store;
     return this.exchangeMutex.runExclusive(async () => {
-      if (((await database.read(getSyncState)).revision ?? -1) >= revision) return;
-      const notices = await pullRows(this.store, this.client);
-      const { lastSyncedAt } = await database.read(getSyncState);
-      this.state.setState({ lastSyncedAt, ...(notices.length > 0 && { notices }) });
+      const syncState = await this.store.database.read(getSyncState);
+      if ((syncState.revision ?? -1) < revision) await this.runPull();
     });
+  }
+
+  private async runPull(): Promise<void> {
+    const notices = await pullRows(this.store, this.client);
+    const { lastSyncedAt } = await this.store.database.read(getSyncState);
+    this.pullCount += 1;
+    this.state.setState({ lastSyncedAt, ...(notices.length > 0 && { notices }) });
   }
 
   private async upload(subjectId: string, uploads: MediaRecord[]): Promise<void> {
