@@ -101,6 +101,44 @@ describe('merged cells', () => {
   });
 });
 
+describe('blank area cells', () => {
+  test('continue the area above when each area is named once', () => {
+    const rows = [['Hall', 'Floor'], [null, 'Door'], [], ['Lift', 'Mirror'], [null, 'Buttons']];
+
+    expect(parseAreas(createChecklistFile(rows))).toEqual([
+      ['Hall', 'Floor', 'Door'],
+      ['Lift', 'Mirror', 'Buttons'],
+    ]);
+  });
+
+  test('belong to an area name that stands alone on the row above', () => {
+    const file = createChecklistFile([['Hall'], [null, 'Floor'], [null, 'Door']]);
+
+    expect(parseAreas(file)).toEqual([['Hall', 'Floor', 'Door']]);
+    expect(parseErrors(file)).toEqual([]);
+  });
+
+  test('are errors when the other rows repeat their area', () => {
+    const rows = [
+      ['Hall', 'Floor'],
+      ['Hall', 'Door'],
+      [null, 'Mirror'],
+      ['Lift', 'Buttons'],
+    ];
+
+    expect(parseErrors(createChecklistFile(rows))).toEqual([[4, 'missingArea']]);
+  });
+
+  test('do not continue an area of the previous sheet', () => {
+    const file = createWorkbookFile([
+      { rows: [HEADER, ['Hall', 'Floor']] },
+      { rows: [HEADER, [null, 'Door']] },
+    ]);
+
+    expect(parseErrors(file)).toEqual([[2, 'missingArea']]);
+  });
+});
+
 describe('values', () => {
   test.each([
     [101, '101'],
@@ -140,6 +178,15 @@ describe('values', () => {
     ]);
 
     expect(parseChecklist(file).areas[0].kind).toBe('office');
+  });
+
+  test.each([
+    [null, 'stairwell'],
+    ['Other', 'other'],
+  ])('gives "Stairwell A" with the kind %j the kind %s', (text, expectedKind) => {
+    const file = createChecklistFile([['Stairwell A', 'Steps', text]]);
+
+    expect(parseChecklist(file).areas[0].kind).toBe(expectedKind);
   });
 
   test('joins an area that is spelled in several ways, and lists each point once', () => {

@@ -73,18 +73,24 @@ function groupByArea(rows: TableRow[]): TableRow[][] {
   return [...groups.values()];
 }
 
-/** Returns no area when none of its rows is valid. The kind may be on any one of its rows. */
+/** Returns no area when none of its rows is valid. */
 function toArea(rows: TableRow[]): ParsedArea[] {
   const validRows = rows.filter(isValidRow);
   const name = validRows[0]?.area.text;
   if (name === undefined) return [];
 
-  const kinds = rows.map((row) => parseAreaKind(row.kind?.text ?? ''));
   const labelKeys = validRows.map((row) => getLabelKey(row.point.text));
   const points = validRows.map(({ rowNumber, point }, index) => ({
     rowNumber,
     label: point.text,
     isDuplicate: labelKeys.indexOf(getLabelKey(point.text)) < index,
   }));
-  return [{ name, kind: kinds.find((kind) => kind !== 'other') ?? 'other', points }];
+  return [{ name, kind: resolveKind(rows, name), points }];
+}
+
+/** The kind may be on any one of the area's rows. When all are blank, `areaName` suggests it. */
+function resolveKind(rows: TableRow[], areaName: string): AreaKind {
+  const kinds = rows.flatMap((row) => (row.kind ? [parseAreaKind(row.kind.text)] : []));
+  if (kinds.length === 0) return parseAreaKind(areaName);
+  return kinds.find((kind) => kind !== 'other') ?? 'other';
 }

@@ -60,6 +60,15 @@ test.each([
   expect(getRefusalReason(createFile())).toBe(expectedReason);
 });
 
+test('limits the unpacked size of an archive that declares a smaller one', () => {
+  const file = Buffer.from(zipSync({ 'xl/workbook.xml': new Uint8Array(7e6) }));
+  // The offsets of the uncompressed size in the local header and in the central directory.
+  file.writeUInt32LE(100, 22);
+  file.writeUInt32LE(100, file.lastIndexOf('PK\x01\x02') + 24);
+
+  expect(getRefusalReason(file)).toBe('workbookTooLarge');
+});
+
 test('accepts 500 rows, not counting blank ones', () => {
   const file = createChecklistFile(createRows(500).flatMap((row) => [row, []]));
 

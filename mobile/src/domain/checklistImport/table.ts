@@ -20,7 +20,7 @@ export function readTableRows(sheets: Sheet[]): TableRow[] {
   });
   if (tables.length === 0) throw new ImportRefusedError(getMissingColumnReason(sheets));
 
-  const rows = tables.flatMap(({ sheet, header }) => readBody(sheet, header));
+  const rows = tables.flatMap(({ sheet, header }) => fillAreasDown(readBody(sheet, header)));
   assertRowCount(rows.length);
   if (rows.length === 0) throw new ImportRefusedError('noRows');
   return rows;
@@ -47,6 +47,26 @@ function readBody(sheet: Sheet, header: Header): TableRow[] {
       kind: kinds?.get(rowIndex),
     }))
     .filter((row) => !isRepeatedHeader(row));
+}
+
+/**
+ * Where a sheet names each area only once, a blank area cell continues the area above, and a name
+ * alone on its row is that area's heading. Where names are repeated, a blank cell is an omission.
+ */
+function fillAreasDown(rows: TableRow[]): TableRow[] {
+  if (rows.some((row, index) => repeatsAreaName(row, rows[index - 1]))) return rows;
+  let currentArea: Cell | undefined;
+  return rows.flatMap((row, index) => {
+    currentArea = row.area ?? currentArea;
+    const nextRow = rows[index + 1];
+    const isAreaHeading = !row.point && nextRow !== undefined && !nextRow.area;
+    return isAreaHeading ? [] : [{ ...row, area: currentArea }];
+  });
+}
+
+/** The rows of a merged cell share one `Cell`, and do not count as a repetition. */
+function repeatsAreaName({ area }: TableRow, previousRow?: TableRow): boolean {
+  return area !== undefined && area !== previousRow?.area && area.text === previousRow?.area?.text;
 }
 
 /** Returns a column's cells by row index, with each merged value filled down to its last row. */
