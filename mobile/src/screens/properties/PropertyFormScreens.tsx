@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { createProperty, updateProperty } from '../../api/properties';
 import {
@@ -13,6 +12,7 @@ import {
   useIsFormDirty,
   useLeaveGuard,
   validateWith,
+  z,
 } from '../../components';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { useNewId } from '../../hooks/properties/useNewId';

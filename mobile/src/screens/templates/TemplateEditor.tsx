@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { deleteTemplate, saveTemplate } from '../../api/templates';
 import type { Template } from '../../api/types';
@@ -18,6 +17,7 @@ import {
   useIsFormDirty,
   useLeaveGuard,
   validateWith,
+  z,
 } from '../../components';
 import { AREA_KINDS } from '../../domain/checklists';
 import { MAX_NAME_LENGTH, MAX_POINTS_PER_AREA } from '../../domain/limits';

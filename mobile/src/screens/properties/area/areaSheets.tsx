@@ -1,11 +1,17 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { duplicateArea, updateArea } from '../../../api/checklists';
 import { saveTemplate } from '../../../api/templates';
-import { FormSheet, requiredText, useAppForm, useToast, validateWith } from '../../../components';
+import {
+  FormSheet,
+  requiredText,
+  useAppForm,
+  useToast,
+  validateWith,
+  z,
+} from '../../../components';
 import { AREA_KINDS } from '../../../domain/checklists';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import { useNewId } from '../../../hooks/properties/useNewId';

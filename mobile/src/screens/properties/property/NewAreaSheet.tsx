@@ -1,7 +1,6 @@
 import { useStore } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { createArea } from '../../../api/checklists';
 import type { AreaKind, Template } from '../../../api/types';
@@ -12,6 +11,7 @@ import {
   useAppForm,
   validateWith,
   type Option,
+  z,
 } from '../../../components';
 import { parseAreaKind } from '../../../domain/checklists';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';

@@ -23,7 +23,6 @@ import { ListHeader } from '../shared/ListHeader';
 import { NoMatches } from '../shared/NoMatches';
 import { HistoryFooter } from './HistoryFooter';
 import { AreaRow, InspectionRow } from './rows';
-import { SetupHints } from './SetupHints';
 
 const SEARCH_THRESHOLD = 12;
 
@@ -52,7 +51,7 @@ export function PropertyList({
   const matchingAreas = areas.filter((area) => matchesSearch(search, area.name));
   const isSearchable = tab === 'areas' && (areas.length > SEARCH_THRESHOLD || search !== '');
 
-  function renderAreasFooter(): ReactElement {
+  function renderAreasFooter(): ReactElement | null {
     if (areas.length === 0) {
       return (
         <EmptyState
@@ -62,8 +61,7 @@ export function PropertyList({
         />
       );
     }
-    if (matchingAreas.length === 0) return <NoMatches onClear={() => setSearch('')} />;
-    return <SetupHints property={property} />;
+    return matchingAreas.length === 0 ? <NoMatches onClear={() => setSearch('')} /> : null;
   }
 
   const rows = { areas: matchingAreas, inspections: history.entries, recurring: [] }[tab];

@@ -14,6 +14,7 @@ import { RecordScreen } from '../shared/RecordScreen';
 import { NewAreaSheet } from './NewAreaSheet';
 import { PropertyHeader } from './PropertyHeader';
 import { PropertyList, type PropertyTab } from './PropertyList';
+import { SetupHints } from './SetupHints';
 
 export function PropertyScreen({ route }: RootScreenProps<'Property'>): ReactElement {
   const { t } = useTranslation('properties');
@@ -65,6 +66,7 @@ function PropertyContent({ property }: { property: PropertyDetail }): ReactEleme
     >
       <PropertyList property={property} areasQuery={areasQuery} tab={tab}>
         <AdministrationNotice />
+        {areaCount > 0 && <SetupHints property={property} />}
         <ComplianceTrendCard propertyId={property.id} />
         <FilterChips options={tabs} value={tab} onChange={setTab} />
       </PropertyList>

@@ -31,23 +31,23 @@ export function InspectionRow({ inspection }: { inspection: HistoryEntry }): Rea
   const navigation = useNavigation();
   const { okCount, deficientCount } = inspection;
   const date = format.date(inspection.completedAt ?? inspection.updatedAt);
-  const defects = deficientCount > 0 && t('history.defectCount', { count: deficientCount });
+  const hasDefects = deficientCount > 0;
   return (
     <BadgeRow
       title={inspection.areaName}
       subtitle={`${date} · ${inspection.inspectorName}`}
       badge={
         <Badge
-          icon={defects ? 'alert-outline' : 'check'}
-          tone={defects ? 'warning' : 'success'}
+          icon={hasDefects ? 'alert-outline' : 'check'}
+          tone={hasDefects ? 'warning' : 'success'}
           label={format.rate(computeComplianceRate(okCount, deficientCount))}
         />
       }
       onPress={() => navigation.navigate('InspectionDetail', { inspectionId: inspection.id })}
     >
-      {defects && (
+      {hasDefects && (
         <Text variant="secondary" color="warning">
-          {defects}
+          {t('history.defectCount', { count: deficientCount })}
         </Text>
       )}
       {inspection.isPending && <NotSyncedBadge />}

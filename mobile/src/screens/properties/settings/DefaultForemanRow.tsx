@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { updateProperty } from '../../../api/properties';
-import type { Property } from '../../../api/types';
+import type { Member, Property } from '../../../api/types';
 import {
   Avatar,
   Button,
@@ -31,28 +31,13 @@ export function DefaultForemanRow({
   const { t } = useTranslation('properties');
   const client = useApiClient();
   const guard = useWriteGuard();
-  const { data: members = [] } = useMembers();
-  const [sheet, setSheet] = useState<'choose' | 'create' | null>(isInitiallyOpen ? 'choose' : null);
+  const { data: members } = useMembers();
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   const save = useOnlineMutation((defaultForemanId: string | null) =>
     updateProperty(client, property.id, { defaultForemanId }),
   );
-  const foremen = members.filter((member) => member.role === 'foreman' && member.active);
-  const currentForeman = foremen.find((foreman) => foreman.id === property.defaultForemanId);
-  const close = () => setSheet(null);
-
-  function selectForeman(foremanId: string | null): void {
-    close();
-    save.run(foremanId);
-  }
-
-  const createButton = (
-    <Button
-      variant={foremen.length === 0 ? 'filled' : 'outlined'}
-      icon="plus"
-      label={t('foreman.create')}
-      onPress={() => setSheet('create')}
-    />
-  );
+  const foremen = members?.filter((member) => member.role === 'foreman' && member.active);
+  const currentForeman = foremen?.find((foreman) => foreman.id === property.defaultForemanId);
   return (
     <>
       <IconRow
@@ -60,33 +45,66 @@ export function DefaultForemanRow({
         title={t('foreman.title')}
         subtitle={currentForeman?.name ?? t('foreman.missing')}
         disabled={save.isPending}
-        onPress={guard(() => setSheet('choose'))}
+        onPress={guard(() => setIsOpen(true))}
       />
-      {sheet === 'choose' && (
-        <Sheet title={t('foreman.title')} footer={createButton} onClose={close}>
-          <Text variant="secondary">{t('foreman.hint')}</Text>
-          {foremen.length > 0 && (
-            <SheetRows>
-              {foremen.map(({ id, name }) => (
-                <OptionRow
-                  key={id}
-                  title={name}
-                  leading={<Avatar name={name} />}
-                  selected={id === currentForeman?.id}
-                  onPress={() => selectForeman(id)}
-                />
-              ))}
-              <OptionRow
-                title={t('foreman.none')}
-                leading={<IconTile icon="account-off-outline" tone="neutral" />}
-                selected={!currentForeman}
-                onPress={() => selectForeman(null)}
-              />
-            </SheetRows>
-          )}
-        </Sheet>
+      {isOpen && foremen && (
+        <ForemanSheet
+          property={property}
+          foremen={foremen}
+          onSelect={save.run}
+          onClose={() => setIsOpen(false)}
+        />
       )}
-      {sheet === 'create' && <CreateForemanSheet propertyIds={[property.id]} onClose={close} />}
     </>
+  );
+}
+
+interface ForemanSheetProps {
+  property: Property;
+  foremen: Member[];
+  onSelect: (foremanId: string | null) => void;
+  onClose: () => void;
+}
+
+/** Starts with the form for a new foreman when `foremen` is empty. */
+function ForemanSheet({ property, foremen, onSelect, onClose }: ForemanSheetProps): ReactElement {
+  const { t } = useTranslation('properties');
+  const [isCreating, setIsCreating] = useState(foremen.length === 0);
+  if (isCreating) return <CreateForemanSheet propertyIds={[property.id]} onClose={onClose} />;
+
+  function selectForeman(foremanId: string | null): void {
+    onClose();
+    onSelect(foremanId);
+  }
+
+  const footer = (
+    <Button
+      variant="outlined"
+      icon="plus"
+      label={t('foreman.create')}
+      onPress={() => setIsCreating(true)}
+    />
+  );
+  return (
+    <Sheet title={t('foreman.title')} footer={footer} onClose={onClose}>
+      <Text variant="secondary">{t('foreman.hint')}</Text>
+      <SheetRows>
+        {foremen.map(({ id, name }) => (
+          <OptionRow
+            key={id}
+            title={name}
+            leading={<Avatar name={name} />}
+            selected={id === property.defaultForemanId}
+            onPress={() => selectForeman(id)}
+          />
+        ))}
+        <OptionRow
+          title={t('foreman.none')}
+          leading={<IconTile icon="account-off-outline" tone="neutral" />}
+          selected={property.defaultForemanId === null}
+          onPress={() => selectForeman(null)}
+        />
+      </SheetRows>
+    </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../../../test/render';
 import { buildForeman, buildProperty } from '../../../../../test/server/rows';
 
+const INVITE_MEMBER = 'POST /members/invitations';
 const UPDATE_PROPERTY = 'PATCH /properties/property-1';
 
 async function renderSettings(action) {
@@ -52,4 +53,27 @@ test('offers only active foremen', async () => {
 
   expect(screen.getByRole('radio', { name: /Piotr Nowak/, checked: true })).toBeOnTheScreen();
   expect(screen.queryByText('Gone')).toBeNull();
+});
+
+test('without any foreman, choosing one opens the form for a new foreman', async () => {
+  await renderApp({
+    route: 'PropertySettings',
+    params: { propertyId: 'property-1', action: 'chooseForeman' },
+    rows: { properties: [buildProperty({ defaultForemanId: null })] },
+  });
+
+  expect(await screen.findByText('Create foreman')).toBeOnTheScreen();
+});
+
+test('a site manager invited here is assigned to the property', async () => {
+  const { server } = await renderSettings();
+  server.setHandler(INVITE_MEMBER, () => null);
+
+  fireEvent.press(screen.getByText('Site managers'));
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Aylin Demir');
+  fireEvent.changeText(screen.getByLabelText('E-mail'), 'aylin@example.com');
+  fireEvent.press(screen.getByText('Send invitation'));
+
+  await screen.findByText('Invitation sent to aylin@example.com');
+  expect(server.listRequests(INVITE_MEMBER)[0].body.propertyIds).toEqual(['property-1']);
 });

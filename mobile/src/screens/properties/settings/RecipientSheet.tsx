@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { createRecipient, updateRecipient } from '../../../api/properties';
 import type { Recipient } from '../../../api/types';
@@ -10,6 +9,7 @@ import {
   FormSheet,
   useAppForm,
   validateWith,
+  z,
 } from '../../../components';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import { useNewId } from '../../../hooks/properties/useNewId';

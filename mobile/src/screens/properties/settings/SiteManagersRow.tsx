@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +9,6 @@ import {
   FormSheet,
   IconRow,
   OptionRow,
-  Sheet,
   SheetRows,
   Text,
   useAppForm,
@@ -19,61 +17,51 @@ import { useApiClient } from '../../../hooks/useApiClient';
 import { useMembers } from '../../../hooks/useMembers';
 import { useOnlineMutation } from '../../../hooks/useOnlineMutation';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import { InvitationSheet } from '../../team/InvitationSheet';
 
 export function SiteManagersRow({ property }: { property: Property }): ReactElement {
   const { t } = useTranslation('properties');
   const guard = useWriteGuard();
   const { data: members = [] } = useMembers();
-  const [isOpen, setIsOpen] = useState(false);
+  const [sheet, setSheet] = useState<'assign' | 'invite' | null>(null);
   const isAssigned = (member: Member) => property.siteManagerIds.includes(member.id);
   const candidates = members.filter(
     (member) => member.active && (member.role === 'siteManager' || isAssigned(member)),
   );
   const names = candidates.filter(isAssigned).map((member) => member.name);
-  const close = () => setIsOpen(false);
+  const close = () => setSheet(null);
   return (
     <>
       <IconRow
         icon="account-tie-outline"
         title={t('siteManagers.title')}
         subtitle={names.join(', ') || t('siteManagers.none')}
-        onPress={guard(() => setIsOpen(true))}
+        onPress={guard(() => setSheet(candidates.length > 0 ? 'assign' : 'invite'))}
       />
-      {isOpen && candidates.length === 0 && <InvitationPrompt onClose={close} />}
-      {isOpen && candidates.length > 0 && (
-        <SiteManagersSheet property={property} candidates={candidates} onClose={close} />
+      {sheet === 'invite' && <InvitationSheet propertyIds={[property.id]} onClose={close} />}
+      {sheet === 'assign' && (
+        <SiteManagersSheet
+          property={property}
+          candidates={candidates}
+          onInvite={() => setSheet('invite')}
+          onClose={close}
+        />
       )}
     </>
-  );
-}
-
-function InvitationPrompt({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation('properties');
-  const navigation = useNavigation();
-  function openTeam(): void {
-    onClose();
-    navigation.navigate('Team');
-  }
-  return (
-    <Sheet
-      title={t('siteManagers.title')}
-      onClose={onClose}
-      footer={<Button label={t('siteManagers.openTeam')} onPress={openTeam} />}
-    >
-      <Text color="textSecondary">{t('siteManagers.empty')}</Text>
-    </Sheet>
   );
 }
 
 interface SiteManagersSheetProps {
   property: Property;
   candidates: Member[];
+  onInvite: () => void;
   onClose: () => void;
 }
 
 function SiteManagersSheet({
   property,
   candidates,
+  onInvite,
   onClose,
 }: SiteManagersSheetProps): ReactElement {
   const { t } = useTranslation('properties');
@@ -114,6 +102,7 @@ function SiteManagersSheet({
           </SheetRows>
         )}
       </form.AppField>
+      <Button variant="outlined" icon="plus" label={t('siteManagers.invite')} onPress={onInvite} />
     </FormSheet>
   );
 }

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { updateProperty } from '../../../api/properties';
 import type { Locale, Property } from '../../../api/types';
-import { IconRow, OptionSheet } from '../../../components';
+import { IconRow, OptionSheet, z } from '../../../components';
 import { parseTargetRate } from '../../../domain/targetRate';
 import { useApiClient } from '../../../hooks/useApiClient';
 import { useOnlineMutation } from '../../../hooks/useOnlineMutation';

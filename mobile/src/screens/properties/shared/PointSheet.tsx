@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import {
   Banner,
@@ -10,6 +9,7 @@ import {
   useAppForm,
   useIsFormDirty,
   validateWith,
+  z,
 } from '../../../components';
 import { findMissingLabels, normalizeLabel } from '../../../domain/checklists';
 import { MAX_LABEL_LENGTH } from '../../../domain/limits';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
-import { z } from 'zod';
 
-import { FormSheet, useAppForm, validateWith } from '../../../components';
+import { FormSheet, useAppForm, validateWith, z } from '../../../components';
 import { useWhileFocused } from '../../../hooks/properties/useWhileFocused';
 import { useOnlineMutation } from '../../../hooks/useOnlineMutation';
 
@@ -11,7 +10,7 @@ interface TextSheetProps {
   label: string;
   hint?: string;
   initialText: string;
-  schema: z.ZodType<string, string>;
+  schema: z.ZodType<string>;
   inputMode?: TextInputProps['inputMode'];
   submitLabel?: string;
   sendRequest: (text: string) => Promise<void>;
