@@ -59,11 +59,14 @@ const network: Network = {
   },
 };
 
+async function saveFile(uri: string): Promise<void> {
+  Object.assign(document.createElement('a'), { href: uri, download: getFileName(uri) }).click();
+}
+
 const sharing: Sharing = {
   shareText: async (message) => void window.prompt('Share sheet', message),
-  async shareFile(uri) {
-    Object.assign(document.createElement('a'), { href: uri, download: getFileName(uri) }).click();
-  },
+  shareFile: saveFile,
+  openFile: saveFile,
 };
 
 const tokenStore: TokenStore = {

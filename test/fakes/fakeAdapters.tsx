@@ -66,7 +66,11 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
     notifier: createFakeNotifier(),
     openFileStore: createMemoryFileStores(),
     Scanner: FakeScanner,
-    sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    sharing: {
+      shareText: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+      openFile: jest.fn(async () => {}),
+    },
     SignaturePad: FakeSignaturePad,
     tokenStore: createMemoryTokenStore(),
     ...overrides,

@@ -91,6 +91,8 @@ export interface Sharing {
   shareText(message: string): Promise<void>;
   /** Shares the file at `uri` (from `FileStore.getUri`) under its own file name. */
   shareFile(uri: string, mimeType: string): Promise<void>;
+  /** Opens Android's viewer for the file, or else the share sheet, which on iOS has a preview. */
+  openFile(uri: string, mimeType: string): Promise<void>;
 }
 
 export type HapticFeedback = 'selection' | 'success' | 'warning' | 'error';
