@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { documentPicker } from './documentPicker';
 
@@ -17,6 +18,15 @@ test('a picked document has its size although the provider reports none', async 
 
   expect(document).toMatchObject({ name: 'Raumbuch.xlsx', size: 2 });
   expect(await document.readBytes()).toEqual(new Uint8Array([80, 75]));
+});
+
+test('only iOS copies the document into the cache', async () => {
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  await documentPicker.pickDocument(['*/*']);
+
+  const copyToCacheDirectory = Platform.select({ ios: true, android: false });
+  expect(getDocumentAsync).toHaveBeenCalledWith({ type: ['*/*'], copyToCacheDirectory });
 });
 
 test('cancelling returns null', async () => {
