@@ -29,6 +29,17 @@ const NO_COLOR_LITERAL = {
   message: 'Take colours from the theme.',
 };
 
+/** tsconfig.json's `lib` declares these, and Node and Chromium have them, so no test would fail. */
+const MISSING_FROM_HERMES = [
+  { property: 'toSorted' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
+/** Globals of Node or of a browser that a phone does not have. */
+const MISSING_GLOBALS = ['Buffer', 'crypto', 'document', 'localStorage', 'location', 'window'];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'server', 'mobile/src/api/generated', 'playwright-report']),
   expoConfig,
@@ -54,6 +65,8 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS],
+      'no-restricted-properties': ['error', ...MISSING_FROM_HERMES],
       'no-restricted-syntax': ['error', NO_BROWSER_BRANCH],
     },
   },
