@@ -49,6 +49,13 @@ def remove_unstorable_characters(value: object) -> object:
     return value
 
 
+def normalize_email(email: str) -> str:
+    """A mail header would decode "=?...?=" into another address, or into a line break."""
+    if "=?" in email:
+        raise ValueError('an e-mail address must not contain "=?"')
+    return email.lower()
+
+
 Storable = BeforeValidator(remove_unstorable_characters)
 
 Name = Annotated[
@@ -67,5 +74,5 @@ Note = Annotated[
     Storable,
 ]
 Month = Annotated[str, StringConstraints(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$")]
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower), Storable]
+EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email), Storable]
 Pin = Annotated[str, StringConstraints(pattern=r"^[0-9]{4,6}$")]

@@ -13,7 +13,7 @@ class ForemanAccess:
     def sign_in(self, pin="4711"):
         return self.client.post("/auth/foreman", json={"linkToken": self.link_token, "pin": pin})
 
-    def fail(self, count):
+    def send_wrong_pins(self, count):
         return [self.sign_in("0000") for _ in range(count)]
 
 

@@ -13,9 +13,9 @@ def pull_with_token(client, token):
     return client.get("/sync", headers={"Authorization": f"Bearer {token}"})
 
 
-def lock_repeatedly(access, clock, lock_count):
+def trigger_locks(access, clock, lock_count):
     for _ in range(lock_count):
-        access.fail(5)
+        access.send_wrong_pins(5)
         clock.advance(minutes=15)
 
 
@@ -34,11 +34,16 @@ def test_only_hashes_of_link_and_pin_are_stored(access, factory):
 
 
 def test_wrong_pin_counts_down(access):
-    assert [response.json()["attemptsLeft"] for response in access.fail(4)] == [4, 3, 2, 1]
+    assert [response.json()["attemptsLeft"] for response in access.send_wrong_pins(4)] == [
+        4,
+        3,
+        2,
+        1,
+    ]
 
 
 def test_fifth_wrong_pin_locks_for_15_minutes(access, clock):
-    response = access.fail(5)[-1]
+    response = access.send_wrong_pins(5)[-1]
 
     assert get_error(response) == (423, "account_locked")
     locked_until = datetime.fromisoformat(response.json()["lockedUntil"])
@@ -46,7 +51,7 @@ def test_fifth_wrong_pin_locks_for_15_minutes(access, clock):
 
 
 def test_right_pin_works_only_after_the_lock(access, clock):
-    access.fail(5)
+    access.send_wrong_pins(5)
 
     clock.advance(minutes=14, seconds=59)
     assert access.sign_in().status_code == 423
@@ -55,10 +60,10 @@ def test_right_pin_works_only_after_the_lock(access, clock):
 
 
 def test_right_pin_as_fifth_attempt_clears_the_count(access):
-    access.fail(4)
+    access.send_wrong_pins(4)
 
     assert access.sign_in().json()["member"]["lockedUntil"] is None
-    assert access.fail(1)[0].json()["attemptsLeft"] == 4
+    assert access.send_wrong_pins(1)[0].json()["attemptsLeft"] == 4
 
 
 def test_fifty_parallel_wrong_pins_get_five_tries(access):
@@ -70,7 +75,7 @@ def test_fifty_parallel_wrong_pins_get_five_tries(access):
 
 
 def test_four_locks_in_a_row_need_a_reset(access, admin, clock):
-    lock_repeatedly(access, clock, 4)
+    trigger_locks(access, clock, 4)
 
     assert get_error(access.sign_in()) == (423, "pin_reset_required")
     admin.put(f"/members/{access.member_id}/pin", {"pin": "123456"})
@@ -78,16 +83,16 @@ def test_four_locks_in_a_row_need_a_reset(access, admin, clock):
 
 
 def test_sign_in_restarts_the_count_of_locks(access, clock):
-    lock_repeatedly(access, clock, 3)
+    trigger_locks(access, clock, 3)
     access.sign_in()
-    lock_repeatedly(access, clock, 1)
+    trigger_locks(access, clock, 1)
 
     assert access.sign_in().status_code == 200
 
 
 def test_administrator_sees_the_lock(access, admin):
     cursor = admin.pull()["cursor"]
-    access.fail(5)
+    access.send_wrong_pins(5)
 
     [member] = admin.pull(cursor)["rows"]["members"]
 
@@ -121,7 +126,7 @@ def test_deactivated_foreman_link_is_refused(access, admin):
 
 
 def test_greeting_names_the_foreman_and_forgets_a_finished_lock(client, access, clock):
-    lock_repeatedly(access, clock, 1)
+    trigger_locks(access, clock, 1)
 
     greeting = client.post("/auth/foreman-link", json={"linkToken": access.link_token}).json()
 
