@@ -8,7 +8,6 @@ from sqlmodel import Session, SQLModel, col, delete, select
 
 from app.errors import UpstreamError
 from app.models.company import Company, PendingDeletion
-from app.models.media import Media
 from app.resources import Resources
 
 logger = logging.getLogger(__name__)
@@ -50,13 +49,15 @@ def erase_company_rows(resources: Resources, deletion: PendingDeletion) -> None:
 
 
 def erase_objects(resources: Resources, deletion: PendingDeletion) -> None:
-    """Raises `UpstreamError`, and keeps `deletion`, when the media store fails."""
+    """Raises `UpstreamError`, and keeps `deletion`, when the media store fails.
+
+    The lock on `deletion` makes a new upload of the same key wait until its old objects are gone.
+    """
     is_final_pass = resources.clock() >= deletion.created_at + FINAL_PASS_DELAY
     with resources.begin_transaction() as session:
         if not lock_deletion(session, deletion):
             return
-        if deletion.media_key is None or session.get(Media, deletion.media_key) is None:
-            resources.media_store.delete_prefix(deletion.object_prefix)
+        resources.media_store.delete_prefix(deletion.object_prefix)
         if is_final_pass or deletion.media_key is not None:
             session.exec(delete(PendingDeletion).where(col(PendingDeletion.id) == deletion.id))
 

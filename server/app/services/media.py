@@ -12,6 +12,7 @@ from app.adapters.media_store import MediaStore
 from app.errors import ApiError, ErrorCode
 from app.models.enums import MediaKind, Rendition, Role
 from app.models.media import Media
+from app.models.property import Property
 from app.models.task import Task, TaskEvent
 from app.resources import Resources
 from app.schemas.media import SignedUrl
@@ -27,9 +28,12 @@ def get_media_prefix(company_id: UUID, key: UUID) -> str:
     return f"{company_id}/media/{key}/"
 
 
+def format_object_key(company_id: UUID, key: UUID, kind: MediaKind, rendition: Rendition) -> str:
+    return f"{get_media_prefix(company_id, key)}{rendition}.{get_image_format(kind)}"
+
+
 def get_object_key(media: Media, rendition: Rendition) -> str:
-    prefix = get_media_prefix(media.company_id, media.id)
-    return f"{prefix}{rendition}.{get_image_format(media.kind)}"
+    return format_object_key(media.company_id, media.id, media.kind, rendition)
 
 
 def sign_object_url(resources: Resources, object_key: str) -> SignedUrl:
@@ -79,7 +83,8 @@ def get_visible_media(context: Context, key: UUID) -> Media:
     elif context.member.role is Role.FOREMAN:
         is_visible = is_photo_of_own_task(context, media)
     else:
-        is_visible = access.get_property(context, media.property_id) is not None
+        property_ = context.session.get_one(Property, media.property_id)
+        is_visible = access.can_manage_property(context.member, property_)
     if not is_visible:
         raise access.create_not_found_error(Media, key)
     return media

@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor, wait
 from unittest.mock import patch
 
 from app.errors import UpstreamError
@@ -65,6 +66,22 @@ def test_key_that_was_uploaded_again_keeps_its_objects(client, admin, resources,
 
     admin.post_media(create_image_bytes(), key=key)
     run_cleanup(resources)
+
+    assert client.get(admin.get(f"/media/{key}").json()["url"]).is_success
+
+
+def test_upload_during_the_erasure_of_its_key_keeps_its_objects(client, admin, resources, clock):
+    key = admin.upload()
+    clock.advance(days=91)
+    store, delete_prefix = resources.media_store, resources.media_store.delete_prefix
+
+    def upload_then_delete(prefix):
+        # The upload finishes within the timeout unless the erasure blocks it.
+        wait([executor.submit(admin.upload, key=key)], timeout=1)
+        delete_prefix(prefix)
+
+    with ThreadPoolExecutor() as executor, patch.object(store, "delete_prefix", upload_then_delete):
+        run_cleanup(resources)
 
     assert client.get(admin.get(f"/media/{key}").json()["url"]).is_success
 

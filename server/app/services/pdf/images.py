@@ -11,11 +11,10 @@ from PIL import Image, ImageOps
 
 from app.adapters.media_store import MediaStore
 from app.models.enums import MediaKind, Rendition
-from app.models.media import Media
 from app.schemas.report_data import ReportImage
 from app.services import palette
 from app.services.images import JPEG_QUALITY_BY_RENDITION
-from app.services.media import get_object_key
+from app.services.media import format_object_key
 from app.services.pdf.canvas import Box, Canvas
 from app.services.reports.geometry import MARK_OUTLINE_WIDTH, MARK_STROKE_WIDTH, trace_marks
 
@@ -32,18 +31,14 @@ PDF_RENDITION_BY_KIND = {
 }
 
 
-def get_image_object_key(company_id: UUID, image: ReportImage, rendition: Rendition) -> str:
-    # The key depends on these three fields only.
-    media = Media(id=image.key, company_id=company_id, kind=image.kind)  # type: ignore[call-arg]
-    return get_object_key(media, rendition)
-
-
 def load_images(
     media_store: MediaStore, company_id: UUID, images: Iterable[ReportImage | None]
 ) -> ImageContents:
     def load_image(image: ReportImage) -> bytes:
         rendition = PDF_RENDITION_BY_KIND[image.kind]
-        content = media_store.get_object(get_image_object_key(company_id, image, rendition))
+        content = media_store.get_object(
+            format_object_key(company_id, image.key, image.kind, rendition)
+        )
         return limit_photo_size(content) if image.kind is MediaKind.PHOTO else content
 
     image_by_key = {image.key: image for image in images if image is not None}

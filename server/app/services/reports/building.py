@@ -12,13 +12,13 @@ from app.models.property import Property, Recipient
 from app.models.report import MonthlyReport, ReportDelivery, ReportVersion
 from app.resources import Resources
 from app.schemas.report_data import ReportData
+from app.services.coverage import filter_completed_in_month
 from app.services.job_queue import record_failure
-from app.services.pdf.documents import render_report_pdf
-from app.services.pdf.images import get_image_object_key
+from app.services.media import format_object_key
+from app.services.pdf.documents import PDF_CONTENT_TYPE, render_report_pdf
 from app.services.reports import versions
 from app.services.reports.delivery import update_status
-from app.services.reports.downloads import PDF_CONTENT_TYPE
-from app.services.reports.snapshot import filter_completed_in_month, load_report_data
+from app.services.reports.snapshot import load_report_data
 
 logger = logging.getLogger(__name__)
 
@@ -51,8 +51,8 @@ def store_documents(resources: Resources, version: ReportVersion) -> ReportData:
     pdf = render_report_pdf(store, data, versions.get_viewer_url(resources.settings, report))
     store.put_object(versions.get_pdf_key(version), pdf, PDF_CONTENT_TYPE)
     if (logo := data.letterhead.logo) is not None:
-        png = store.get_object(get_image_object_key(version.company_id, logo, Rendition.REPORT))
-        store.put_object(versions.get_logo_key(version), png, "image/png")
+        source_key = format_object_key(version.company_id, logo.key, logo.kind, Rendition.REPORT)
+        store.put_object(versions.get_logo_key(version), store.get_object(source_key), "image/png")
     return data
 
 
