@@ -1,5 +1,7 @@
 """The production entry point: real adapters, configured from the environment."""
 
+import sys
+
 from fastapi import FastAPI
 
 from app.adapters.mailer import SmtpMailer
@@ -10,6 +12,10 @@ from app.logs import configure_logging
 from app.main import create_app
 from app.resources import Resources
 from app.settings import ProductionSettings, S3Settings, SmtpSettings, load_settings
+
+# While one thread renders a PDF or a workbook, other requests wait this long for the interpreter
+# after each of their queries. Python's default is 5 ms.
+THREAD_SWITCH_SECONDS = 0.001
 
 
 def create_resources() -> Resources:
@@ -27,5 +33,6 @@ def create_resources() -> Resources:
 def create_production_app() -> FastAPI:
     """Uvicorn calls this once in each API process."""
     configure_logging()
+    sys.setswitchinterval(THREAD_SWITCH_SECONDS)
     resources = create_resources()
     return create_app(resources.settings, resources.mailer, resources.media_store, resources.clock)
