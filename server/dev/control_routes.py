@@ -7,13 +7,13 @@ from typing import Annotated
 
 from fastapi import APIRouter, Body
 from pydantic import AwareDatetime
-from sqlmodel import SQLModel
 
 from app.api.dependencies import ResourcesDep
 from app.clock import get_system_time
 from app.jobs.worker import run_due_jobs
 from app.services.reports.scheduling import CATCH_UP_MONTH_COUNT
 from dev import demo
+from dev.databases import delete_all_rows
 from dev.smtp_sink import get_body
 
 
@@ -47,9 +47,7 @@ def create_control_router(clock: AdjustableClock, messages: list[EmailMessage]) 
     def reset_state(resources: ResourcesDep) -> None:
         clock.offset = timedelta()
         messages.clear()
-        with resources.engine.begin() as connection:
-            for table in reversed(SQLModel.metadata.sorted_tables):
-                connection.execute(table.delete())
+        delete_all_rows(resources.engine)
 
     @router.get("/clock")
     def get_time() -> datetime:

@@ -1,10 +1,11 @@
-"""Creates and drops databases on the PostgreSQL server that DATABASE_URL names."""
+"""Creates, empties and drops databases on the PostgreSQL server that DATABASE_URL names."""
 
 import os
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import make_url
+from sqlalchemy import Engine, make_url
+from sqlmodel import SQLModel
 
 from app.database import migrate_database
 
@@ -37,3 +38,9 @@ def drop_database(database_name: str) -> None:
     statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
     with connect_to_maintenance_database() as connection:
         connection.execute(statement.format(sql.Identifier(database_name)))
+
+
+def delete_all_rows(engine: Engine) -> None:
+    with engine.begin() as connection:
+        for table in reversed(SQLModel.metadata.sorted_tables):
+            connection.execute(table.delete())

@@ -29,7 +29,7 @@ def find_free_port() -> int:
         return int(listener.getsockname()[1])
 
 
-def get_body(message: EmailMessage, subtype: str) -> str:
+def get_body(message: EmailMessage, subtype: str = "plain") -> str:
     """Return the text/`subtype` body, or "" when the message has none."""
     body = message.get_body((subtype,))
     return str(body.get_content()) if body else ""

@@ -6,15 +6,15 @@ from uuid import uuid4
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
-from sqlmodel import SQLModel
 
 from app.main import create_app
 from app.models.enums import Role
-from dev.databases import create_migrated_database, drop_database
+from dev.databases import create_migrated_database, delete_all_rows, drop_database
 from dev.directory_media_store import DirectoryMediaStore
 from dev.settings import create_dev_settings
 from tests.support.factory import Factory
 from tests.support.fakes import FakeClock, FakeMailer
+from tests.support.garage import run_garage
 from tests.support.phone import Phone
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=50)
@@ -28,6 +28,12 @@ def database_url():
     database_name = f"reinblick_test_{uuid4().hex[:12]}"
     yield create_migrated_database(database_name)
     drop_database(database_name)
+
+
+@pytest.fixture(scope="session")
+def s3_settings(tmp_path_factory):
+    with run_garage(tmp_path_factory.mktemp("garage")) as settings:
+        yield settings
 
 
 @pytest.fixture
@@ -56,9 +62,7 @@ def client(settings, mailer, media_store, clock):
     app.include_router(media_store.create_router())
     with TestClient(app) as test_client:
         yield test_client
-        with app.state.resources.engine.begin() as connection:
-            for table in reversed(SQLModel.metadata.sorted_tables):
-                connection.execute(table.delete())
+        delete_all_rows(app.state.resources.engine)
 
 
 @pytest.fixture

@@ -9,6 +9,7 @@ from uuid import UUID
 
 from app.models.enums import Locale, MediaKind, TaskStatus
 from app.schemas.base import ApiModel
+from app.schemas.insights import TrendPoint
 from app.schemas.marks import Mark
 
 
@@ -27,11 +28,6 @@ class Letterhead(ApiModel):
     logo: ReportImage | None
     property_name: str
     address_text: str
-
-
-class TrendPoint(ApiModel):
-    month: str
-    rate: float | None
 
 
 class AreaSummary(ApiModel):

@@ -27,6 +27,11 @@ def add_months(month: str, count: int) -> str:
     return f"{year}-{month_index + 1:02}"
 
 
+def list_months(last_month: str, month_count: int) -> list[str]:
+    """The `month_count` months that end with `last_month`, oldest first."""
+    return [add_months(last_month, offset) for offset in range(1 - month_count, 1)]
+
+
 def get_month_start(month: str) -> datetime:
     return datetime.combine(date.fromisoformat(f"{month}-01"), time.min, BERLIN)
 

@@ -2,24 +2,28 @@
 
 from collections import defaultdict
 from collections.abc import Collection
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import func
 from sqlmodel import Session, col, select
 
 from app.models.inspection import Inspection
-from app.schemas.base import ApiModel
-from app.services.calendar import BERLIN, add_months, get_month_start
+from app.services.calendar import BERLIN, add_months, get_month_start, list_months
 from app.services.compliance import compute_compliance_rate
 
 TREND_MONTH_COUNT = 6
 
 
-class MonthlyRate(ApiModel):
+@dataclass(frozen=True)
+class MonthlyRate:
     month: str
-    rate: float | None
     ok_count: int
     deficient_count: int
+
+    @property
+    def rate(self) -> float | None:
+        return compute_compliance_rate(self.ok_count, self.deficient_count)
 
 
 def load_monthly_rates(
@@ -29,7 +33,7 @@ def load_monthly_rates(
     month_count: int = TREND_MONTH_COUNT,
 ) -> dict[UUID, list[MonthlyRate]]:
     """For each property, `month_count` entries that end with `last_month`, oldest first."""
-    months = [add_months(last_month, offset) for offset in range(1 - month_count, 1)]
+    months = list_months(last_month, month_count)
     month_column = func.to_char(func.timezone(BERLIN.key, Inspection.completed_at), "YYYY-MM")
     statement = (
         select(
@@ -49,11 +53,6 @@ def load_monthly_rates(
     for property_id, month, ok_count, deficient_count in session.exec(statement):
         counts[property_id, month] = ok_count, deficient_count
     return {
-        property_id: [create_monthly_rate(month, *counts[property_id, month]) for month in months]
+        property_id: [MonthlyRate(month, *counts[property_id, month]) for month in months]
         for property_id in property_ids
     }
-
-
-def create_monthly_rate(month: str, ok_count: int, deficient_count: int) -> MonthlyRate:
-    rate = compute_compliance_rate(ok_count, deficient_count)
-    return MonthlyRate(month=month, rate=rate, ok_count=ok_count, deficient_count=deficient_count)

@@ -3,17 +3,16 @@
 from collections.abc import Sequence
 from datetime import date, timedelta
 
-from sqlalchemy import ColumnElement, and_, exists
+from sqlalchemy import ColumnElement, and_
 from sqlmodel import Session, col, select
 
 from app.models.enums import TaskStatus
-from app.models.inspection import Inspection
 from app.models.member import Member
 from app.models.property import Area, Property
 from app.models.task import Task
 from app.services.access import filter_managed_properties
+from app.services.coverage import filter_inspectable_areas, filter_inspected_areas
 from app.services.mail import MailContent, MailItem, MailSection
-from app.services.reports.snapshot import filter_completed_in_month, filter_inspectable_areas
 from app.services.translation import Translator
 
 MAX_ITEMS_PER_SECTION = 10
@@ -75,14 +74,11 @@ def list_due_areas(session: Session, member: Member, day: date) -> list[MailItem
     """Empty except in the last seven days of the month."""
     if (day + LAST_WEEK).month == day.month:
         return []
-    is_inspected = exists().where(
-        col(Inspection.area_id) == Area.id, filter_completed_in_month(f"{day:%Y-%m}")
-    )
     statement = (
         select(Area.name, Property.name)
         .join(Property)
         .where(filter_managed_properties(member), Property.active)
-        .where(filter_inspectable_areas(), ~is_inspected)
+        .where(filter_inspectable_areas(), ~filter_inspected_areas(f"{day:%Y-%m}"))
         .order_by(Property.name, col(Area.sort_index))
     )
     return [MailItem(*names) for names in session.exec(statement)]
@@ -91,11 +87,9 @@ def list_due_areas(session: Session, member: Member, day: date) -> list[MailItem
 def create_section(
     translator: Translator, title_key: str, items: Sequence[MailItem]
 ) -> MailSection:
+    title = translator.translate_plural(title_key, len(items))
     hidden_count = len(items) - MAX_ITEMS_PER_SECTION
-    return MailSection(
-        title=translator.translate_plural(title_key, len(items)),
-        items=items[:MAX_ITEMS_PER_SECTION],
-        footnote=translator.translate("morning.more", count=hidden_count)
-        if hidden_count > 0
-        else None,
-    )
+    if hidden_count <= 0:
+        return MailSection(title, items)
+    footnote = translator.translate("morning.more", count=hidden_count)
+    return MailSection(title, items[:MAX_ITEMS_PER_SECTION], footnote)

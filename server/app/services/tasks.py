@@ -51,9 +51,11 @@ def create_tasks(
         assign_task(context, task, foreman if foreman and foreman.active else None, task.created_at)
 
 
-def assign_task(context: Context, task: Task, foreman: Member | None, at: datetime) -> None:
+def assign_task(
+    context: Context, task: Task, foreman: Member | None, occurred_at: datetime
+) -> None:
     task.foreman_id = foreman.id if foreman else None
-    add_event(context, task, TaskEventKind.ASSIGNED, foreman, at)
+    add_event(context, task, TaskEventKind.ASSIGNED, foreman, occurred_at)
 
 
 def reassign_task(context: Context, task_id: UUID, foreman_id: UUID | None) -> None:
@@ -77,21 +79,23 @@ def unassign_unfinished_tasks(context: Context, foreman: Member) -> None:
     foreman.access_version += 1
 
 
-def report_task_done(context: Context, task: Task, change: ReportTaskDone, at: datetime) -> None:
+def report_task_done(
+    context: Context, task: Task, change: ReportTaskDone, occurred_at: datetime
+) -> None:
     context.require_role(Role.FOREMAN)
     require_status(task, TaskStatus.OPEN, TaskStatus.RETURNED)
     link_media(context, change.photo_keys, task.property_id)
     task.status = TaskStatus.IN_REVIEW
     task.attempt_count += 1
-    task.done_at = at
+    task.done_at = occurred_at
     task.done_photo_keys = change.photo_keys
     task.return_reason = None
-    event = add_event(context, task, TaskEventKind.REPORTED, context.member, at)
+    event = add_event(context, task, TaskEventKind.REPORTED, context.member, occurred_at)
     event.photo_keys, event.note = change.photo_keys, change.note
 
 
 def review_task(
-    context: Context, task: Task, change: ApproveTask | ReturnTask, at: datetime
+    context: Context, task: Task, change: ApproveTask | ReturnTask, occurred_at: datetime
 ) -> None:
     context.require_role(*MANAGER_ROLES)
     require_status(task, TaskStatus.IN_REVIEW)
@@ -100,12 +104,13 @@ def review_task(
         raise ApiError(ErrorCode.TASK_STATUS_CHANGED, message, task_status=task.status)
     if isinstance(change, ApproveTask):
         task.status = TaskStatus.APPROVED
-        task.approved_at = at
-        add_event(context, task, TaskEventKind.APPROVED, context.member, at)
+        task.approved_at = occurred_at
+        add_event(context, task, TaskEventKind.APPROVED, context.member, occurred_at)
     else:
         task.status = TaskStatus.RETURNED
         task.return_reason = change.reason
-        add_event(context, task, TaskEventKind.RETURNED, context.member, at).note = change.reason
+        event = add_event(context, task, TaskEventKind.RETURNED, context.member, occurred_at)
+        event.note = change.reason
 
 
 def require_status(task: Task, *expected: TaskStatus) -> None:
@@ -115,13 +120,13 @@ def require_status(task: Task, *expected: TaskStatus) -> None:
 
 
 def add_event(
-    context: Context, task: Task, kind: TaskEventKind, member: Member | None, at: datetime
+    context: Context, task: Task, kind: TaskEventKind, member: Member | None, occurred_at: datetime
 ) -> TaskEvent:
     event = TaskEvent(
         company_id=task.company_id,
         task_id=task.id,
         kind=kind,
-        occurred_at=at,
+        occurred_at=occurred_at,
         member_id=member.id if member else None,
         member_name=member.name if member else None,
     )

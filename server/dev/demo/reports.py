@@ -4,7 +4,7 @@ from uuid import UUID
 
 from app.jobs.monthly_reports import run_month
 from app.resources import Resources
-from app.services.calendar import add_months
+from app.services.calendar import list_months
 from app.services.reports.scheduling import (
     get_latest_due_month,
     get_send_time,
@@ -19,8 +19,8 @@ class DiscardingMailer:
 def seed_reports(resources: Resources, company_id: UUID, month_count: int) -> None:
     """Build the reports of the last `month_count` months, as if they were sent on time."""
     latest_month = get_latest_due_month(resources.clock())
-    for offset in range(1 - month_count, 1):
-        send_report_month(resources, company_id, add_months(latest_month, offset))
+    for month in list_months(latest_month, month_count):
+        send_report_month(resources, company_id, month)
 
 
 def send_report_month(resources: Resources, company_id: UUID, month: str) -> None:

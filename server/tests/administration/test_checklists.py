@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.administration.helpers import build_creation, pull_checklists, pull_row, pull_rows
+from tests.administration.support import build_creation, pull_checklists, pull_row, pull_rows
 from tests.support.responses import get_error
 
 POINT_LABELS = ["Point 1", "Point 2", "Point 3", "Point 4"]
@@ -69,23 +69,43 @@ def test_areas_are_reordered(site_manager, factory, property_, area):
     assert list(pull_checklists(site_manager)) == ["Lobby", "Restroom"]
 
 
-def test_edits_leave_the_wording_of_old_tasks(site_manager, factory, area, task_id):
+def test_point_is_renamed(site_manager, factory, area):
     site_manager.patch(f"/points/{factory.load_points(area)[0].id}", {"label": "Changed"})
+
     assert pull_checklists(site_manager)["Restroom"][0] == "Changed"
+
+
+def test_area_is_deleted(site_manager, area):
     site_manager.delete(f"/areas/{area.id}")
 
-    task = pull_row(site_manager, "tasks", task_id)
-    assert (task["areaName"], task["pointLabel"]) == ("Restroom", "Point 1")
     assert pull_checklists(site_manager) == {}
 
 
-def test_own_template_is_saved_replaced_and_deleted(admin):
-    path = f"/templates/{uuid4()}"
+def test_edits_leave_the_wording_of_old_tasks(site_manager, factory, area, task_id):
+    point = factory.load_points(area)[0]
 
+    site_manager.patch(f"/points/{point.id}", {"label": "Changed"}).raise_for_status()
+    site_manager.delete(f"/areas/{area.id}").raise_for_status()
+
+    task = pull_row(site_manager, "tasks", task_id)
+    assert (task["areaName"], task["pointLabel"]) == ("Restroom", "Point 1")
+
+
+def test_second_save_replaces_the_template(admin):
+    path = f"/templates/{uuid4()}"
     admin.put(path, {"name": "Ward", "kind": "other", "items": ["Bed"]})
+
     admin.put(path, {"name": "Ward", "kind": "other", "items": ["Bed", "Rail"]})
+
     assert [row["items"] for row in pull_rows(admin, "templates")] == [["Bed", "Rail"]]
+
+
+def test_template_is_deleted(admin):
+    path = f"/templates/{uuid4()}"
+    admin.put(path, {"name": "Ward", "kind": "other", "items": ["Bed"]}).raise_for_status()
+
     admin.delete(path)
+
     assert pull_rows(admin, "templates") == []
 
 

@@ -5,7 +5,7 @@ import pytest
 from app.models.enums import Locale
 from app.services.administration.holiday_regions import REGIONS, compute_public_holidays
 from app.services.administration.holidays import extend_public_holidays
-from tests.administration.helpers import build_creation, pull_rows
+from tests.administration.support import build_creation, pull_rows
 from tests.support.responses import get_error
 
 

@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 from app.models.enums import Role
 from app.models.member import Member
-from tests.administration.helpers import build_creation, pull_row, pull_rows
+from tests.administration.support import build_creation, pull_row, pull_rows
 from tests.support.phone import Phone
 from tests.support.responses import get_error
 

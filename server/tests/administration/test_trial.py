@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from app.services.operations import activate_company
-from tests.administration.helpers import build_creation
+from tests.administration.support import build_creation
 from tests.support.responses import get_error
 
 

@@ -19,13 +19,6 @@ from dev.databases import connect_to_maintenance_database, drop_database, get_da
 from dev.smtp_sink import run_smtp_sink
 from tests.deployment.installation import Installation, build_environment, install_wheel
 from tests.support.fakes import FakeClock
-from tests.support.garage import run_garage
-
-
-@pytest.fixture(scope="package")
-def s3_settings(tmp_path_factory):
-    with run_garage(tmp_path_factory.mktemp("garage")) as settings:
-        yield settings
 
 
 @pytest.fixture(scope="package")

@@ -15,7 +15,7 @@ from app.services.export import archive, files, workbook
 
 
 @pytest.fixture
-def download(client, admin):
+def download_export(client, admin):
     def download_archive(phone=admin):
         url = phone.post("/company/export").json()["url"]
         return ZipFile(BytesIO(client.get(url).raise_for_status().content))
@@ -32,10 +32,10 @@ def read_rows(zip_file, sheet_name):
     return [dict(zip(header, row, strict=True)) for row in rows]
 
 
-def test_workbook_holds_inspections_ratings_and_tasks(download, foreman, task_id):
+def test_workbook_holds_inspections_ratings_and_tasks(download_export, foreman, task_id):
     foreman.report_done(task_id)
 
-    zip_file = download()
+    zip_file = download_export()
 
     [inspection] = read_rows(zip_file, "Inspections")
     assert (inspection["Satisfactory"], inspection["Deficient"]) == (3, 1)
@@ -46,11 +46,13 @@ def test_workbook_holds_inspections_ratings_and_tasks(download, foreman, task_id
     assert len(read_rows(zip_file, "Task history")) == 2
 
 
-def test_workbook_holds_the_structure(download, admin, factory, area, property_, site_manager):
+def test_workbook_holds_the_structure(
+    download_export, admin, factory, area, property_, site_manager
+):
     factory.create_recipient(property_, "client@example.com")
     admin.put(f"/templates/{area.id}", {"name": "Ward", "kind": "other", "items": ["Bed", "Rail"]})
 
-    zip_file = download()
+    zip_file = download_export()
 
     assert read_rows(zip_file, "Properties")[0]["Site manager"] == site_manager.member.name
     assert [row["Active"] for row in read_rows(zip_file, "Checklists")] == ["Yes"] * 4
@@ -58,17 +60,17 @@ def test_workbook_holds_the_structure(download, admin, factory, area, property_,
     assert [row["Point"] for row in read_rows(zip_file, "Templates")] == ["Bed", "Rail"]
 
 
-def test_times_are_berlin_time(download, task_id):
-    [inspection] = read_rows(download(), "Inspections")
+def test_times_are_berlin_time(download_export, task_id):
+    [inspection] = read_rows(download_export(), "Inspections")
 
     assert inspection["Completed"] == datetime.fromisoformat("2027-01-13T10:00")
 
 
-def test_cells_name_files_of_the_archive(download, foreman, task_id, monkeypatch):
+def test_cells_name_files_of_the_archive(download_export, foreman, task_id, monkeypatch):
     monkeypatch.setattr(files, "PAGE_SIZE", 2)
     foreman.report_done(task_id)
 
-    zip_file = download()
+    zip_file = download_export()
 
     [task] = read_rows(zip_file, "Tasks")
     for path in (task["Photos"], task["Rework photos"]):
@@ -76,31 +78,35 @@ def test_cells_name_files_of_the_archive(download, foreman, task_id, monkeypatch
     assert len(zip_file.namelist()) == 4
 
 
-def test_report_path_stays_inside_the_archive(download, factory, company, media_store):
+def test_report_path_stays_inside_the_archive(download_export, factory, company, media_store):
     property_ = factory.create_property(company, name="../Süd\\Haus")
     pdf_key = f"{company.id}/reports/a.pdf"
     media_store.put_object(pdf_key, b"%PDF", "application/pdf")
     values = {"month": "2026-12", "viewer_token": "token", "pdf_key": pdf_key}
     factory.save(MonthlyReport(company_id=company.id, property_id=property_.id, **values))
 
-    assert download().read(f"reports/Süd-Haus_{property_.id.hex[:8]}/2026-12.pdf") == b"%PDF"
+    assert download_export().read(f"reports/Süd-Haus_{property_.id.hex[:8]}/2026-12.pdf") == b"%PDF"
 
 
 @pytest.mark.parametrize(
     "note", ["=1+1", "{=A1}", "https://example.com", "007", "<r>&</r>", "ş 🧽"]
 )
-def test_text_stays_text(download, site_manager, area, note):
+def test_text_stays_text(download_export, site_manager, area, note):
     site_manager.inspect(area, deficient_count=1, note=note)
 
-    cell = open_workbook(download())["Tasks"]["D2"]
+    cell = open_workbook(download_export())["Tasks"]["D2"]
 
     assert (cell.value, cell.data_type, cell.hyperlink) == (note, "s", None)
 
 
-def test_workbook_uses_the_company_language(download, factory, company):
+def test_workbook_uses_the_company_language(download_export, factory, company):
     factory.update(company, locale=enums.Locale.DE)
 
-    assert open_workbook(download()).sheetnames[:3] == ["Kontrollen", "Bewertungen", "Aufgaben"]
+    assert open_workbook(download_export()).sheetnames[:3] == [
+        "Kontrollen",
+        "Bewertungen",
+        "Aufgaben",
+    ]
 
 
 def test_every_exported_enum_value_has_a_text():
@@ -109,25 +115,25 @@ def test_every_exported_enum_value_has_a_text():
     assert {*values, *enums.TaskStatus, *enums.TaskEventKind} <= workbook.TEXT_KEY_BY_VALUE.keys()
 
 
-def test_rows_over_the_excel_limit_continue_on_another_sheet(download, task_id, monkeypatch):
+def test_rows_over_the_excel_limit_continue_on_another_sheet(download_export, task_id, monkeypatch):
     monkeypatch.setattr(workbook, "MAX_ROWS_PER_WORKSHEET", 3)
 
-    zip_file = download()
+    zip_file = download_export()
 
     assert [len(read_rows(zip_file, name)) for name in ("Ratings", "Ratings 2")] == [3, 1]
 
 
-def test_export_holds_nothing_of_another_company(download, other_company_admin, task_id):
-    zip_file = download(other_company_admin)
+def test_export_holds_nothing_of_another_company(download_export, other_company_admin, task_id):
+    zip_file = download_export(other_company_admin)
 
     assert zip_file.namelist() == ["reinblick.xlsx"]
     assert [sheet.title for sheet in open_workbook(zip_file) if sheet.max_row > 1] == ["Team"]
 
 
-def test_unreadable_files_are_listed(download, media_store, company, task_id):
+def test_unreadable_files_are_listed(download_export, media_store, company, task_id):
     media_store.delete_prefix(f"{company.id}/")
 
-    assert len(download().read("MISSING-FILES.txt").splitlines()) == 2
+    assert len(download_export().read("MISSING-FILES.txt").splitlines()) == 2
 
 
 def test_store_outage_yields_no_complete_archive(resources, company, task_id, monkeypatch):

@@ -6,7 +6,7 @@ from app.services.calendar import BERLIN
 
 
 @pytest.fixture
-def inspect_on(clock, admin):
+def inspect_area_at(clock, admin):
     """Complete an inspection at a Berlin date and time, and restore the clock."""
 
     def inspect(area, local_time, deficient_count=0):

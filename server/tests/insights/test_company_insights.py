@@ -11,11 +11,11 @@ def clinic_area(factory, company):
     return factory.create_area(factory.create_property(company, name="Clinic"), point_count=10)
 
 
-def test_properties_are_ranked_by_rate(admin, factory, company, area, clinic_area, inspect_on):
+def test_properties_are_ranked_by_rate(admin, factory, company, area, clinic_area, inspect_area_at):
     factory.create_property(company, name="Annex")
-    inspect_on(area, "2026-11-10", deficient_count=2)
-    inspect_on(area, "2026-12-10", deficient_count=0)
-    inspect_on(clinic_area, "2026-12-10", deficient_count=10)
+    inspect_area_at(area, "2026-11-10", deficient_count=2)
+    inspect_area_at(area, "2026-12-10", deficient_count=0)
+    inspect_area_at(clinic_area, "2026-12-10", deficient_count=10)
 
     rankings = get_insights(admin)["properties"]
 
@@ -26,16 +26,18 @@ def test_properties_are_ranked_by_rate(admin, factory, company, area, clinic_are
     ]
 
 
-def test_the_company_rate_pools_the_ratings(admin, area, clinic_area, inspect_on):
-    inspect_on(area, "2026-12-10", deficient_count=2)
-    inspect_on(clinic_area, "2026-12-10")
+def test_the_company_rate_pools_the_ratings(admin, area, clinic_area, inspect_area_at):
+    inspect_area_at(area, "2026-12-10", deficient_count=2)
+    inspect_area_at(clinic_area, "2026-12-10")
 
     assert get_insights(admin)["trend"]["points"][-1] == {"month": "2026-12", "rate": 85.7}
 
 
-def test_a_site_manager_sees_only_assigned_properties(site_manager, area, clinic_area, inspect_on):
-    inspect_on(area, "2026-12-10")
-    inspect_on(clinic_area, "2026-12-10", deficient_count=1)
+def test_a_site_manager_sees_only_assigned_properties(
+    site_manager, area, clinic_area, inspect_area_at
+):
+    inspect_area_at(area, "2026-12-10")
+    inspect_area_at(clinic_area, "2026-12-10", deficient_count=1)
 
     insights = get_insights(site_manager)
 
@@ -45,8 +47,8 @@ def test_a_site_manager_sees_only_assigned_properties(site_manager, area, clinic
     assert insights["rework"]["taskCount"] == 0
 
 
-def test_another_company_sees_nothing(other_company_admin, area, inspect_on):
-    inspect_on(area, "2026-12-10")
+def test_another_company_sees_nothing(other_company_admin, area, inspect_area_at):
+    inspect_area_at(area, "2026-12-10")
 
     insights = get_insights(other_company_admin)
 
@@ -63,13 +65,13 @@ def test_a_malformed_month_is_refused(admin):
 
 
 def test_coverage_counts_active_areas_with_points(
-    admin, factory, property_, area, clinic_area, inspect_on
+    admin, factory, property_, area, clinic_area, inspect_area_at
 ):
     factory.create_area(property_, point_count=0)
     factory.create_area(property_, active=False)
-    inspect_on(clinic_area, "2026-12-31T23:30")
-    inspect_on(area, "2027-01-01T00:30")
-    inspect_on(area, "2027-01-05")
+    inspect_area_at(clinic_area, "2026-12-31T23:30")
+    inspect_area_at(area, "2027-01-01T00:30")
+    inspect_area_at(area, "2027-01-05")
 
     coverage = get_insights(admin)["coverage"]
 

@@ -8,10 +8,12 @@ def get_insights(phone, property_):
     return phone.get(f"/properties/{property_.id}/insights").raise_for_status().json()
 
 
-def test_the_trend_covers_the_six_months_before_the_current_one(admin, property_, area, inspect_on):
-    inspect_on(area, "2026-11-10", deficient_count=2)
-    inspect_on(area, "2026-12-10", deficient_count=1)
-    inspect_on(area, "2027-01-05")
+def test_the_trend_covers_the_six_months_before_the_current_one(
+    admin, property_, area, inspect_area_at
+):
+    inspect_area_at(area, "2026-11-10", deficient_count=2)
+    inspect_area_at(area, "2026-12-10", deficient_count=1)
+    inspect_area_at(area, "2027-01-05")
 
     trend = get_insights(admin, property_)["trend"]
 
@@ -27,9 +29,9 @@ def test_the_trend_covers_the_six_months_before_the_current_one(admin, property_
 
 
 def test_the_trend_of_a_new_property_ends_with_the_current_month(
-    admin, property_, area, inspect_on
+    admin, property_, area, inspect_area_at
 ):
-    inspect_on(area, "2027-01-01T00:30", deficient_count=1)
+    inspect_area_at(area, "2027-01-01T00:30", deficient_count=1)
 
     trend = get_insights(admin, property_)["trend"]
 
@@ -44,9 +46,9 @@ def test_the_target_rate_is_included(admin, factory, property_):
     assert get_insights(admin, property_)["targetRate"] == 95
 
 
-def test_recurring_defects_count_the_last_four_inspections(admin, property_, area, inspect_on):
+def test_recurring_defects_count_the_last_four_inspections(admin, property_, area, inspect_area_at):
     for month, deficient_count in [("08", 4), ("09", 3), ("10", 0), ("11", 1), ("12", 2)]:
-        inspect_on(area, f"2026-{month}-10", deficient_count)
+        inspect_area_at(area, f"2026-{month}-10", deficient_count)
 
     defects = get_insights(admin, property_)["recurringDefects"]
 
@@ -56,9 +58,9 @@ def test_recurring_defects_count_the_last_four_inspections(admin, property_, are
     ]
 
 
-def test_a_recurring_defect_lists_its_photos_newest_first(admin, property_, area, inspect_on):
-    older_id = inspect_on(area, "2026-11-10", deficient_count=1)
-    newer_id = inspect_on(area, "2026-12-10", deficient_count=1)
+def test_a_recurring_defect_lists_its_photos_newest_first(admin, property_, area, inspect_area_at):
+    older_id = inspect_area_at(area, "2026-11-10", deficient_count=1)
+    newer_id = inspect_area_at(area, "2026-12-10", deficient_count=1)
 
     results = get_insights(admin, property_)["recurringDefects"][0]["results"]
 
@@ -68,17 +70,17 @@ def test_a_recurring_defect_lists_its_photos_newest_first(admin, property_, area
     ]
 
 
-def test_an_inspection_in_progress_does_not_count(admin, property_, area, inspect_on):
-    inspect_on(area, "2026-12-10", deficient_count=1)
+def test_an_inspection_in_progress_does_not_count(admin, property_, area, inspect_area_at):
+    inspect_area_at(area, "2026-12-10", deficient_count=1)
     start = admin.build_start(area)
     admin.push(start, admin.build_rating(start, 0, "deficient"))
 
     assert get_insights(admin, property_)["recurringDefects"] == []
 
 
-def test_a_deleted_point_does_not_recur(admin, factory, property_, area, inspect_on):
-    inspect_on(area, "2026-11-10", deficient_count=1)
-    inspect_on(area, "2026-12-10", deficient_count=1)
+def test_a_deleted_point_does_not_recur(admin, factory, property_, area, inspect_area_at):
+    inspect_area_at(area, "2026-11-10", deficient_count=1)
+    inspect_area_at(area, "2026-12-10", deficient_count=1)
     factory.update(factory.load_points(area)[0], active=False)
 
     assert get_insights(admin, property_)["recurringDefects"] == []
@@ -102,12 +104,12 @@ def test_only_managers_of_the_property_see_its_insights(
 
 
 def test_the_trend_equals_the_rates_of_the_reports(
-    resources, factory, admin, property_, area, inspect_on
+    resources, factory, admin, property_, area, inspect_area_at
 ):
     larger_area = factory.create_area(property_, point_count=12)
-    inspect_on(area, "2026-11-30T23:30", deficient_count=1)
-    inspect_on(area, "2026-12-01T00:30", deficient_count=2)
-    inspect_on(larger_area, "2026-12-10", deficient_count=1)
+    inspect_area_at(area, "2026-11-30T23:30", deficient_count=1)
+    inspect_area_at(area, "2026-12-01T00:30", deficient_count=2)
+    inspect_area_at(larger_area, "2026-12-10", deficient_count=1)
     run_due_jobs(resources)
 
     points = get_insights(admin, property_)["trend"]["points"]

@@ -10,13 +10,6 @@ import pytest
 from app.adapters.s3_media_store import S3MediaStore
 from app.errors import UpstreamError
 from dev.smtp_sink import find_free_port
-from tests.support.garage import run_garage
-
-
-@pytest.fixture(scope="module")
-def s3_settings(tmp_path_factory):
-    with run_garage(tmp_path_factory.mktemp("garage")) as settings:
-        yield settings
 
 
 @pytest.fixture(params=["directory", "s3"])
@@ -27,7 +20,7 @@ def store(request, media_store):
 
 
 @pytest.fixture
-def fetch(store, client):
+def fetch_url(store, client):
     if isinstance(store, S3MediaStore):
         return lambda url: httpx2.get(url, trust_env=False)
     return client.get
@@ -59,23 +52,23 @@ def test_missing_object_is_an_upstream_error(store, prefix):
         store.get_object(f"{prefix}missing.jpeg")
 
 
-def test_signed_url_serves_content_and_type(store, object_key, fetch):
-    response = fetch(store.create_signed_url(object_key, timedelta(minutes=1)))
+def test_signed_url_serves_content_and_type(store, object_key, fetch_url):
+    response = fetch_url(store.create_signed_url(object_key, timedelta(minutes=1)))
 
     assert (response.content, response.headers["Content-Type"]) == (b"content", "image/jpeg")
 
 
-def test_expired_url_is_refused(store, object_key, fetch):
+def test_expired_url_is_refused(store, object_key, fetch_url):
     url = store.create_signed_url(object_key, timedelta(seconds=1))
     time.sleep(2)
 
-    assert fetch(url).is_client_error
+    assert fetch_url(url).is_client_error
 
 
-def test_altered_url_is_refused(store, object_key, fetch):
+def test_altered_url_is_refused(store, object_key, fetch_url):
     url = store.create_signed_url(object_key, timedelta(minutes=1))
 
-    assert fetch(url[:-8] + "00000000").is_client_error
+    assert fetch_url(url[:-8] + "00000000").is_client_error
 
 
 def test_delete_prefix_erases_only_its_objects(store, prefix, object_key):

@@ -39,9 +39,11 @@ def test_absent_or_unmigrated_database_is_not_ready(
     settings, mailer, media_store, clock, database_name
 ):
     settings.database_url = get_database_url(database_name)
-    client = TestClient(create_app(settings, mailer, media_store, clock))
 
-    assert [client.get(path).status_code for path in ("/health", "/ready")] == [200, 503]
+    with TestClient(create_app(settings, mailer, media_store, clock)) as client:
+        statuses = [client.get(path).status_code for path in ("/health", "/ready")]
+
+    assert statuses == [200, 503]
 
 
 def test_request_is_logged_under_the_id_in_its_response(admin, read_log):

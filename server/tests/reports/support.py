@@ -19,13 +19,16 @@ class Worker:
         self.resources = resources
         self.factory = factory
 
+    def run_jobs(self):
+        run_due_jobs(self.resources)
+
     def run_at(self, now):
         self.resources.clock.now = now
-        self.run()
+        self.run_jobs()
 
-    def run(self, **delay):
+    def run_after(self, **delay):
         self.resources.clock.advance(**delay)
-        run_due_jobs(self.resources)
+        self.run_jobs()
 
     def run_january(self):
         self.run_at(JANUARY_SEND_TIME)
@@ -53,10 +56,6 @@ def read_pdf(content):
 
 def extract_text(*pages):
     return re.sub(r"\s+", " ", " ".join(page.extract_text() for page in pages))
-
-
-def get_body(message, subtype="plain"):
-    return message.get_body(subtype).get_content()
 
 
 def get_addresses(messages):

@@ -55,9 +55,9 @@ def test_report_is_sent_an_hour_after_smtp_was_down(worker, mailer, recipient):
     delayed = worker.run_january()
     mailer.is_down = False
 
-    worker.run(minutes=59)
+    worker.run_after(minutes=59)
     early_count = len(mailer.messages)
-    worker.run(minutes=1)
+    worker.run_after(minutes=1)
 
     report = worker.load_report()
     assert (delayed.status, delayed.failure_reason) == ("pending", ReportFailure.SEND_FAILED)
@@ -72,7 +72,7 @@ def test_only_the_failing_recipient_is_retried_and_only_three_times(
     worker.run_january()
 
     for _ in range(5):
-        worker.run(hours=1)
+        worker.run_after(hours=1)
 
     report = worker.load_report()
     assert len(refused_addresses) == 4
@@ -100,7 +100,7 @@ def test_retry_uses_the_corrected_address(worker, mailer, factory, property_, re
     worker.run_january()
     factory.update(recipient, email="client@example.com")
 
-    worker.run(hours=1)
+    worker.run_after(hours=1)
 
     assert get_addresses(mailer.messages) == ["client@example.com"]
 
@@ -111,7 +111,7 @@ def test_retry_skips_a_removed_recipient(worker, mailer, admin, recipient):
     mailer.is_down = False
     admin.delete(f"/recipients/{recipient.id}")
 
-    worker.run(hours=1)
+    worker.run_after(hours=1)
 
     assert mailer.messages == []
     assert worker.load_report().failure_reason is ReportFailure.NO_RECIPIENTS
@@ -127,7 +127,7 @@ def test_failing_build_holds_up_no_other_property(
     worker.run_at(JANUARY_SEND_TIME)
     first_addresses = get_addresses(mailer.messages)
     for _ in range(3):
-        worker.run(hours=1)
+        worker.run_after(hours=1)
 
     (report,) = worker.load_reports(MonthlyReport.property_id == area.property_id)
     assert first_addresses == ["other@example.com"]
@@ -161,7 +161,7 @@ def test_work_of_a_killed_worker_is_finished_by_the_next(
         with pytest.raises(ProcessKilled):
             worker.run_january()
 
-    worker.run(minutes=10)
+    worker.run_after(minutes=10)
 
     assert worker.load_report().status is ReportStatus.SENT
     assert len(mailer.messages) == 1
@@ -177,7 +177,7 @@ def test_attempt_of_a_killed_worker_uses_up_no_retry(
             worker.run_january()
 
     for _ in range(5):
-        worker.run(hours=1)
+        worker.run_after(hours=1)
 
     assert len(refused_addresses) == 4
 
@@ -187,7 +187,7 @@ def test_build_that_fails_after_its_lease_leaves_the_sent_report_alone(
 ):
     def fail_after_another_worker(*_):
         monkeypatch.undo()
-        worker.run(hours=1)
+        worker.run_after(hours=1)
         raise UpstreamError("the object store timed out")
 
     monkeypatch.setattr(media_store, "put_object", fail_after_another_worker)

@@ -6,7 +6,8 @@ import pytest
 from app.jobs.morning_emails import send_morning_emails
 from app.models.enums import Locale
 from app.services.calendar import BERLIN
-from tests.reports.support import get_addresses, get_body
+from dev.smtp_sink import get_body
+from tests.reports.support import get_addresses
 
 # `task_id` is due on Thursday, 14 January.
 THURSDAY, FRIDAY, SATURDAY, MONDAY = 14, 15, 16, 18

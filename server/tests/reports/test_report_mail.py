@@ -1,6 +1,7 @@
 from app.models.enums import Locale
 from app.services.reports import report_mail
-from tests.reports.support import extract_text, get_body, get_viewer_path, read_pdf
+from dev.smtp_sink import get_body
+from tests.reports.support import extract_text, get_viewer_path, read_pdf
 
 
 def test_message_carries_the_figures_the_link_and_the_pdf(worker, mailer, task_id, recipient):

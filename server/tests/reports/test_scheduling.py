@@ -49,7 +49,7 @@ def test_inspection_counts_in_its_berlin_month(
     clock.now = completed_at
     site_manager.inspect(area)
 
-    worker.run(days=40)
+    worker.run_after(days=40)
 
     rated_reports = worker.load_reports(MonthlyReport.compliance_rate == 100)
     assert [report.month for report in rated_reports] == [expected_month]
@@ -57,7 +57,7 @@ def test_inspection_counts_in_its_berlin_month(
 
 def test_run_missed_during_downtime_is_caught_up_once(worker, recipient, mailer):
     worker.run_at(JANUARY_SEND_TIME + timedelta(days=9))
-    worker.run(hours=1)
+    worker.run_after(hours=1)
 
     assert worker.load_report().status is ReportStatus.SENT
     assert len(mailer.messages) == 1

@@ -7,7 +7,8 @@ from app.errors import UpstreamError
 from app.models.report import ReportVersion
 from app.services.reports.scheduling import schedule_due_reports
 from app.services.reports.versions import MAX_VERSIONS_PER_DAY
-from tests.reports.support import JANUARY_SEND_TIME, get_body, get_viewer_path
+from dev.smtp_sink import get_body
+from tests.reports.support import JANUARY_SEND_TIME, get_viewer_path
 
 
 @pytest.fixture
@@ -29,7 +30,7 @@ def test_late_inspection_marks_a_sent_report_outdated_and_changes_nothing_else(
     page = client.get(get_viewer_path(sent)).text
 
     site_manager.push(*late_changes)
-    worker.run(minutes=30)
+    worker.run_after(minutes=30)
 
     report = worker.load_report()
     assert (report.outdated, report.compliance_rate, report.pdf_key) == (True, None, sent.pdf_key)
@@ -72,7 +73,7 @@ def test_resend_rebuilds_an_outdated_report(worker, mailer, site_manager, recipi
     site_manager.push(*late_changes)
 
     resend_report(site_manager, sent)
-    worker.run()
+    worker.run_jobs()
 
     report = worker.load_report()
     assert (report.status, report.outdated, report.compliance_rate) == ("sent", False, 75.0)
@@ -100,7 +101,7 @@ def test_repeated_resend_request_sends_once(worker, mailer, admin, recipient):
 
     for _ in range(2):
         resend_report(admin, report, request_id).raise_for_status()
-        worker.run()
+        worker.run_jobs()
 
     assert len(mailer.messages) == 2
 
@@ -111,7 +112,7 @@ def test_resend_cancels_the_retries_of_the_revoked_version(worker, mailer, admin
     mailer.is_down = False
 
     resend_report(admin, report)
-    worker.run(hours=1)
+    worker.run_after(hours=1)
 
     assert len(mailer.messages) == 1
 

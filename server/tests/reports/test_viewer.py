@@ -46,7 +46,7 @@ def test_images_still_load_weeks_later_and_after_a_logo_change(
     paths = list_image_paths(client.get(get_viewer_path(worker.run_january())))
     admin.patch("/company", {"logoKey": None})
 
-    worker.run(weeks=20)
+    worker.run_after(weeks=20)
 
     formats = [Image.open(BytesIO(client.get(path).content)).format for path in paths]
     assert formats == ["PNG", "JPEG", "JPEG", "PNG"]
@@ -56,7 +56,7 @@ def test_link_reaches_no_image_outside_its_report(worker, client, site_manager, 
     report = worker.run_january()
     february_key = site_manager.upload()
     site_manager.inspect(area, deficient_count=1, photoKeys=[february_key])
-    worker.run(days=30)
+    worker.run_after(days=30)
 
     response = client.get(f"{get_viewer_path(report)}/images/{february_key}/full")
 

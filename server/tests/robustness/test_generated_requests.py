@@ -13,6 +13,7 @@ from dev.example_requests import FINAL_OPERATIONS
 EXAMPLE_COUNT = 20
 
 OPENAPI = json.loads((Path(__file__).parents[2] / "openapi.json").read_text())
+SCHEMA = schemathesis.openapi.from_dict(OPENAPI)
 OPERATIONS = {
     definition["operationId"]: (path, method)
     for path, methods in OPENAPI["paths"].items()
@@ -24,7 +25,7 @@ OPERATIONS = {
 @pytest.mark.parametrize("operation_id", OPERATIONS)
 def test_generated_request_gives_no_server_error(admin_client, targets, operation_id):
     path, method = OPERATIONS[operation_id]
-    operation = schemathesis.openapi.from_dict(OPENAPI)[path][method]
+    operation = SCHEMA[path][method]
     cases = st.one_of(operation.as_strategy(mode) for mode in schemathesis.GenerationMode)
 
     @given(cases)

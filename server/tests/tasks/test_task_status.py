@@ -16,7 +16,7 @@ def pull_task(phone):
     return phone.pull()["rows"]["tasks"][0]
 
 
-def reassign(phone, task_id, member):
+def reassign_task(phone, task_id, member):
     return phone.put(f"/tasks/{task_id}/foreman", {"foremanId": str(member.id)})
 
 
@@ -100,7 +100,7 @@ def test_foreman_cannot_report_the_task_of_a_colleague(other_foreman, task_id):
 def test_reassigned_task_reaches_the_new_foreman(site_manager, other_foreman, task_id):
     cursor = other_foreman.pull()["cursor"]
 
-    reassign(site_manager, task_id, other_foreman.member)
+    reassign_task(site_manager, task_id, other_foreman.member)
 
     assert other_foreman.pull(cursor)["rows"]["tasks"][0]["id"] == task_id
 
@@ -108,11 +108,11 @@ def test_reassigned_task_reaches_the_new_foreman(site_manager, other_foreman, ta
 def test_reassigned_task_leaves_the_previous_foreman(site_manager, foreman, other_foreman, task_id):
     cursor = foreman.pull()["cursor"]
 
-    reassign(site_manager, task_id, other_foreman.member)
+    reassign_task(site_manager, task_id, other_foreman.member)
 
     page = foreman.pull(cursor)
     assert (page["reset"], page["rows"]["tasks"]) == (True, [])
 
 
 def test_task_cannot_be_assigned_to_a_site_manager(admin, site_manager, task_id):
-    assert reassign(admin, task_id, site_manager.member).status_code == 422
+    assert reassign_task(admin, task_id, site_manager.member).status_code == 422

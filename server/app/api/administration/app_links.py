@@ -3,9 +3,8 @@
 from fastapi import APIRouter, Request
 from fastapi.responses import HTMLResponse
 
-from app.api.administration.invalid_link import create_invalid_link_response
 from app.api.dependencies import ResourcesDep
-from app.api.pages import create_page_response
+from app.api.pages import create_invalid_link_response, create_page_response
 from app.errors import ApiError, ErrorCode
 from app.services.auth.foremen import get_greeting
 from app.services.templating import render_template

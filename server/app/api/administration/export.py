@@ -1,9 +1,8 @@
 from fastapi import APIRouter, Request, Response
 from fastapi.responses import StreamingResponse
 
-from app.api.administration.invalid_link import create_invalid_link_response
 from app.api.dependencies import CallerDep, ResourcesDep
-from app.api.pages import PRIVACY_HEADERS
+from app.api.pages import PRIVACY_HEADERS, create_invalid_link_response
 from app.schemas.media import SignedUrl
 from app.services.calendar import get_berlin_date
 from app.services.export import archive, links

@@ -16,7 +16,7 @@ from app.schemas.team import (
     PropertyAssignment,
 )
 from app.services import access
-from app.services.administration import properties, team
+from app.services.administration import assignments, team
 from app.services.auth.foremen import issue_link
 
 router = APIRouter(prefix="/members", tags=["team"])
@@ -78,4 +78,4 @@ def assign_properties(member_id: UUID, body: PropertyAssignment, caller: CallerD
     """A site manager's properties, or those of which a foreman is the default foreman."""
     with caller.begin_write(Role.ADMIN) as context:
         member = access.get_company_record(context, Member, member_id)
-        properties.assign_properties(context, member, body.property_ids)
+        assignments.assign_properties(context, member, body.property_ids)

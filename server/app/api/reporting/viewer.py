@@ -5,14 +5,13 @@ from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
 
-from app.api.administration.invalid_link import create_invalid_link_response
 from app.api.dependencies import ResourcesDep
-from app.api.pages import PRIVACY_HEADERS, create_page_response
+from app.api.pages import PRIVACY_HEADERS, create_invalid_link_response, create_page_response
 from app.errors import ApiError, ErrorCode
 from app.models.enums import Rendition
 from app.schemas.report_data import ReportData
+from app.services.pdf.documents import PDF_CONTENT_TYPE
 from app.services.reports import versions, viewer
-from app.services.reports.downloads import PDF_CONTENT_TYPE
 from app.services.reports.labels import ReportLabels
 
 router = APIRouter(prefix="/r/{token}", include_in_schema=False)

@@ -5,7 +5,7 @@ from sqlmodel import col, or_, select, update
 from app.models.enums import InspectionStatus
 from app.models.inspection import Inspection
 from app.models.task import Task, TaskEvent
-from app.services.administration.properties import assign_properties
+from app.services.administration.assignments import assign_properties
 from app.services.administration.team import deactivate_member
 from app.services.context import Context
 from app.services.translation import Translator

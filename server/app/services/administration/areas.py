@@ -22,7 +22,7 @@ from app.services.context import Context
 def load_areas(context: Context, property_id: UUID) -> list[Area]:
     """The active areas, in display order."""
     statement = select(Area).where(Area.property_id == property_id, Area.active)
-    return list(context.session.exec(statement.order_by(col(Area.sort_index))))
+    return list(context.session.exec(statement.order_by(col(Area.sort_index), Area.name)))
 
 
 def append_area(

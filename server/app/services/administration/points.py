@@ -61,7 +61,8 @@ def append_missing_points(
 def create_point(context: Context, area_id: UUID, creation: PointCreation) -> None:
     area = get_active_area(context, area_id)
     if find_created_record(context, InspectionPoint, creation.id) is None:
-        append_point(context, area, load_points(context, area_id), creation.label).id = creation.id
+        point = append_point(context, area, load_points(context, area_id), creation.label)
+        point.id = creation.id
 
 
 def apply_template(context: Context, area_id: UUID, labels: list[str]) -> None:

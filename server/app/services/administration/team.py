@@ -10,7 +10,7 @@ from app.models.enums import Role
 from app.models.member import Member
 from app.schemas.team import ForemanCreation, Invitation, MemberCreation, MemberUpdate
 from app.services import access
-from app.services.administration.properties import assign_properties
+from app.services.administration.assignments import assign_properties
 from app.services.administration.records import find_created_record
 from app.services.auth.foremen import clear_pin_failures
 from app.services.auth.messages import send_invitation

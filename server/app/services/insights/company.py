@@ -4,29 +4,28 @@ from collections.abc import Collection, Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Date, and_, cast, exists, func, or_
+from sqlalchemy import Date, and_, cast, func, or_
 from sqlmodel import Session, col, select
 
 from app.models.enums import TaskStatus
-from app.models.inspection import Inspection
-from app.models.property import Area, InspectionPoint, Property
+from app.models.property import Area, Property
 from app.models.task import Task
 from app.schemas.insights import CompanyInsights, Coverage, PropertyRanking, ReworkPunctuality
 from app.services import access
 from app.services.calendar import (
     BERLIN,
-    add_months,
     get_berlin_date,
     get_berlin_month,
     get_month_range,
+    list_months,
 )
 from app.services.compliance import compute_compliance_rate
 from app.services.context import Context
+from app.services.coverage import filter_inspectable_areas, filter_inspected_areas
 from app.services.insights.trend import build_trend, compute_change
 from app.services.monthly_rates import (
     TREND_MONTH_COUNT,
     MonthlyRate,
-    create_monthly_rate,
     load_monthly_rates,
 )
 
@@ -54,12 +53,12 @@ def sum_monthly_rates(
 ) -> list[MonthlyRate]:
     """Pool the ratings, so that a large property weighs more than a small one."""
     return [
-        create_monthly_rate(
-            add_months(last_month, index + 1 - TREND_MONTH_COUNT),
+        MonthlyRate(
+            month,
             sum(rates[index].ok_count for rates in rate_lists),
             sum(rates[index].deficient_count for rates in rate_lists),
         )
-        for index in range(TREND_MONTH_COUNT)
+        for index, month in enumerate(list_months(last_month, TREND_MONTH_COUNT))
     ]
 
 
@@ -80,19 +79,10 @@ def rank_properties(
 
 
 def load_coverage(session: Session, property_ids: list[UUID], month: str) -> Coverage:
-    start, end = get_month_range(month)
-    has_points = exists().where(
-        col(InspectionPoint.area_id) == Area.id, col(InspectionPoint.active)
-    )
-    is_inspected = exists().where(
-        col(Inspection.area_id) == Area.id,
-        col(Inspection.completed_at) >= start,
-        col(Inspection.completed_at) < end,
-    )
     statement = (
-        select(func.count(), func.count().filter(is_inspected))
+        select(func.count(), func.count().filter(filter_inspected_areas(month)))
         .select_from(Area)
-        .where(col(Area.property_id).in_(property_ids), Area.active, has_points)
+        .where(col(Area.property_id).in_(property_ids), filter_inspectable_areas())
     )
     area_count, inspected_count = session.exec(statement).one()
     return Coverage(month=month, area_count=area_count, inspected_count=inspected_count)

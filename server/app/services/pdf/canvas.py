@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Sequence
+from contextlib import closing
 from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
@@ -52,8 +53,8 @@ class Box:
 def load_characters(font_name: str) -> frozenset[str]:
     pdf = FPDF()
     pdf.add_font("font", fname=FONT_DIRECTORY / f"{font_name}.ttf")
-    font = cast(TTFFont, pdf.fonts["font"])
-    return frozenset(map(chr, font.cmap))
+    with closing(cast(TTFFont, pdf.fonts["font"])) as font:
+        return frozenset(map(chr, font.cmap))
 
 
 def replace_unprintable(character: str) -> str:

@@ -6,9 +6,9 @@ from app.schemas.report_data import ReportData
 from app.services import palette
 from app.services.pdf import layout
 from app.services.pdf.canvas import Box, Canvas, TextStyle
+from app.services.pdf.document_context import Document
 from app.services.pdf.layout import LEFT, RIGHT, Block
-from app.services.pdf.parts import Document
-from app.services.reports.geometry import TrendMarker, plot_trend
+from app.services.reports.trend_plot import TrendMarker, plot_trend
 
 RING_RADIUS = 52
 RING_STROKE_WIDTH = 11
@@ -34,7 +34,10 @@ def create_charts(document: Document, data: ReportData) -> Block:
 def draw_ring(document: Document, rate: float | None, x: float, y: float) -> None:
     def trace_arc(degrees: int) -> list[tuple[float, float]]:
         angles = (math.radians(degree) for degree in range(degrees + 1))
-        return [(x + RING_RADIUS * math.sin(a), y - RING_RADIUS * math.cos(a)) for a in angles]
+        return [
+            (x + RING_RADIUS * math.sin(angle), y - RING_RADIUS * math.cos(angle))
+            for angle in angles
+        ]
 
     canvas = document.canvas
     canvas.stroke_polyline(trace_arc(360), palette.DIVIDER, RING_STROKE_WIDTH)
@@ -72,7 +75,7 @@ def draw_marker(document: Document, marker: TrendMarker, top: float) -> None:
     if marker.rate is None:
         canvas.draw_text(value, layout.SECONDARY, x, y - 6, "C")
         return
-    # The white ground keeps the target line from striking through the value.
+    # The white background keeps the target line from striking through the value.
     width = canvas.measure_text(value, layout.BODY_BOLD) + 4
     canvas.fill_box(Box(x - width / 2, y - 19, width, 10), palette.SURFACE)
     canvas.draw_text(value, layout.BODY_BOLD, x, y - 21, "C")

@@ -7,9 +7,10 @@ from app.schemas.report_data import Findings, ReportDefect
 from app.services import palette
 from app.services.pdf import layout
 from app.services.pdf.canvas import Box, TextStyle
+from app.services.pdf.document_context import Document
+from app.services.pdf.elements import BADGE_HEIGHT, create_continuation, draw_badge
 from app.services.pdf.images import draw_photo
 from app.services.pdf.layout import CONTENT_WIDTH, LEFT, RIGHT, Block, Group
-from app.services.pdf.parts import BADGE_HEIGHT, Document, create_continuation, draw_badge
 from app.services.reports.geometry import fit_image
 from app.services.reports.labels import CaptionedPhoto
 

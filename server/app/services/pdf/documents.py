@@ -7,10 +7,13 @@ from app.schemas.report_data import Findings, ReportData
 from app.services.calendar import get_berlin_date
 from app.services.pdf import layout
 from app.services.pdf.defects import create_defect_chapters
+from app.services.pdf.document_context import Document
+from app.services.pdf.elements import create_figure_tiles, create_letterhead
 from app.services.pdf.inspections import create_inspection_group
-from app.services.pdf.parts import Document, create_figure_tiles, create_letterhead
 from app.services.pdf.summary import create_summary
 from app.services.reports.labels import ReportLabels
+
+PDF_CONTENT_TYPE = "application/pdf"
 
 
 def render_report_pdf(media_store: MediaStore, data: ReportData, viewer_url: str | None) -> bytes:

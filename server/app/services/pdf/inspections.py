@@ -7,9 +7,10 @@ from app.schemas.report_data import ReportInspection, ReportRating
 from app.services import palette
 from app.services.pdf import layout
 from app.services.pdf.canvas import Box, Canvas, TextStyle
+from app.services.pdf.document_context import Document
+from app.services.pdf.elements import create_continuation
 from app.services.pdf.images import draw_image
 from app.services.pdf.layout import CONTENT_WIDTH, LEFT, RIGHT, Block, Group
-from app.services.pdf.parts import Document, create_continuation
 from app.services.reports.geometry import fit_image
 
 COLUMN_GAP = 20

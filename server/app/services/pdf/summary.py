@@ -7,9 +7,10 @@ from app.services import palette
 from app.services.pdf import layout
 from app.services.pdf.canvas import Box, TextStyle
 from app.services.pdf.charts import create_charts
+from app.services.pdf.document_context import Document
+from app.services.pdf.elements import create_figure_tiles, create_letterhead
 from app.services.pdf.images import draw_qr_code
 from app.services.pdf.layout import CONTENT_HEIGHT, CONTENT_WIDTH, LEFT, RIGHT, Block, Group
-from app.services.pdf.parts import Document, create_figure_tiles, create_letterhead
 
 AREA_NAME_WIDTH = 178
 VISITS_X = LEFT + 186

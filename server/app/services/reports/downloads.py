@@ -2,25 +2,21 @@
 
 from uuid import UUID
 
-from sqlmodel import col, select
-
 from app.errors import ApiError, ErrorCode
 from app.models.enums import MANAGER_ROLES, InspectionStatus
 from app.models.inspection import Inspection
-from app.models.property import Area
 from app.schemas.reports import PdfDownload
 from app.services import access
+from app.services.administration.areas import load_areas
 from app.services.calendar import get_berlin_date, get_berlin_month
 from app.services.context import Caller
 from app.services.media import sign_object_url
-from app.services.pdf.documents import render_inspection_pdf, render_report_pdf
+from app.services.pdf.documents import PDF_CONTENT_TYPE, render_inspection_pdf, render_report_pdf
 from app.services.pdf.door_labels import render_door_labels
 from app.services.reports.findings import load_findings
 from app.services.reports.labels import ReportLabels
 from app.services.reports.snapshot import load_report_data
 from app.services.reports.versions import get_built_report
-
-PDF_CONTENT_TYPE = "application/pdf"
 
 
 def create_download(caller: Caller, object_key: str, file_name: str) -> PdfDownload:
@@ -71,11 +67,7 @@ def create_inspection_pdf(caller: Caller, inspection_id: UUID) -> PdfDownload:
 def create_door_labels(caller: Caller, property_id: UUID) -> PdfDownload:
     with caller.begin_read(*MANAGER_ROLES) as context:
         property_ = access.get_property(context, property_id)
-        areas = context.session.exec(
-            select(Area)
-            .where(Area.property_id == property_id, Area.active)
-            .order_by(col(Area.sort_index), col(Area.name))
-        ).all()
+        areas = load_areas(context, property_id)
     if not areas:
         raise ApiError(ErrorCode.INVALID_INPUT, f"property {property_id} has no areas")
     content = render_door_labels(context.company, property_, areas)

@@ -11,8 +11,8 @@ from app.models.inspection import Inspection
 from app.models.property import Property
 from app.models.report import MonthlyReport
 from app.resources import Resources
-from app.services.calendar import add_months, get_berlin_month, get_month_start
-from app.services.reports.snapshot import filter_completed_in_month
+from app.services.calendar import add_months, get_berlin_month, get_month_start, list_months
+from app.services.coverage import filter_completed_in_month
 from app.services.reports.versions import add_version, create_viewer_token
 from app.services.revisions import begin_write
 
@@ -50,8 +50,7 @@ def filter_reported_properties(month: str) -> ColumnElement[bool]:
 
 def schedule_due_reports(resources: Resources) -> None:
     latest_month = get_latest_due_month(resources.clock())
-    for offset in range(-CATCH_UP_MONTH_COUNT, 0):
-        month = add_months(latest_month, offset)
+    for month in list_months(add_months(latest_month, -1), CATCH_UP_MONTH_COUNT):
         schedule_reports(resources, month, filter_inspected_properties(month))
     schedule_reports(resources, latest_month, filter_reported_properties(latest_month))
 

@@ -5,22 +5,19 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_
+from sqlalchemy import and_, or_
 from sqlmodel import Session, col, select
 
 from app.models.inspection import Inspection
-from app.models.property import Area, InspectionPoint, Property
+from app.models.property import Area, Property
 from app.models.report import MonthlyReport, ReportVersion
 from app.models.task import Task
-from app.schemas.report_data import AreaSummary, ReportData, TrendPoint
+from app.schemas.insights import TrendPoint
+from app.schemas.report_data import AreaSummary, ReportData
 from app.services.calendar import add_months, get_month_range, get_month_start
+from app.services.coverage import filter_completed_in_month, filter_inspectable_areas
 from app.services.monthly_rates import load_monthly_rates
 from app.services.reports.findings import compute_inspections_rate, load_findings
-
-
-def filter_completed_in_month(month: str) -> ColumnElement[bool]:
-    start, end = get_month_range(month)
-    return and_(col(Inspection.completed_at) >= start, col(Inspection.completed_at) < end)
 
 
 def load_report_data(
@@ -66,14 +63,6 @@ def load_earlier_tasks(session: Session, property_id: UUID, month: str) -> Seque
         .where(Task.property_id == property_id, Task.created_at < start, is_unresolved)
         .order_by(col(Task.created_at), col(Task.found_at), col(Task.id))
     ).all()
-
-
-def filter_inspectable_areas() -> ColumnElement[bool]:
-    """An area without points is never due."""
-    has_points = exists().where(
-        col(InspectionPoint.area_id) == Area.id, col(InspectionPoint.active)
-    )
-    return and_(col(Area.active), has_points)
 
 
 def summarize_areas(

@@ -44,10 +44,17 @@ def get_logo_key(version: ReportVersion) -> str:
     return f"{get_version_prefix(version.company_id, version.id)}logo.png"
 
 
+def is_built(report: MonthlyReport) -> bool:
+    """Whether `pdf_key` belongs to the current version."""
+    if report.pdf_key is None or report.version_id is None:
+        return False
+    return report.pdf_key.startswith(get_version_prefix(report.company_id, report.version_id))
+
+
 def get_built_report(context: Context, report_id: UUID) -> MonthlyReport:
     """Refuses until the current version is built: an earlier PDF shows a revoked link."""
     report = access.get_property_record(context, MonthlyReport, report_id)
-    if report.pdf_key is None or str(report.version_id) not in report.pdf_key:
+    if not is_built(report):
         raise ApiError(ErrorCode.REPORT_NOT_READY, f"report {report_id} is not built yet")
     return report
 

@@ -16,6 +16,7 @@ from app.services.images import get_image_format
 from app.services.media import get_object_key
 from app.services.reports import geometry
 from app.services.reports.labels import ReportLabels
+from app.services.reports.trend_plot import plot_trend
 from app.services.templating import render_template
 
 IS_CURRENT_VERSION = col(MonthlyReport.version_id) == ReportVersion.id
@@ -42,6 +43,7 @@ def render_viewer_page(version: ReportVersion, token: str) -> str:
         data=data,
         labels=ReportLabels(locale),
         geometry=geometry,
+        plot_trend=plot_trend,
         token=token,
     )
 

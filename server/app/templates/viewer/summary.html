@@ -1,5 +1,5 @@
 {# The plot's x runs from 0 to 100 percent and its y is in pixels, so that text never scales. #}
-{% set plot = geometry.plot_trend(data, 100, 56) %}
+{% set plot = plot_trend(data, 100, 56) %}
 <section class="card charts">
   <svg class="ring" viewBox="0 0 140 140" role="img" aria-label="{{ translate("report.compliance_rate") }} {{ labels.format_rate(data.rate) }}">
     <circle cx="70" cy="70" r="62"/>

@@ -1,18 +1,16 @@
-"""What every section of one document needs, and the small elements that they share."""
+"""The small elements that the sections of a PDF share."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
-from typing import Self
 
-from app.adapters.media_store import MediaStore
-from app.schemas.report_data import Findings, Letterhead
+from app.schemas.report_data import Letterhead
 from app.services import palette
 from app.services.pdf import layout
 from app.services.pdf.canvas import Box, Canvas, TextStyle
-from app.services.pdf.images import ImageContents, draw_image, load_images
+from app.services.pdf.document_context import Document
+from app.services.pdf.images import draw_image
 from app.services.pdf.layout import CONTENT_WIDTH, LEFT, RIGHT, Block
 from app.services.reports.geometry import fit_image
-from app.services.reports.labels import ReportLabels, Tone
+from app.services.reports.labels import Tone
 from app.services.translation import Figure
 
 EYEBROW = TextStyle(10.5, palette.PRIMARY, is_bold=True)
@@ -29,20 +27,6 @@ COLORS_BY_TONE = {
     "primary": (palette.PRIMARY, palette.PRIMARY_TINT),
     "warning": (palette.WARNING, palette.WARNING_TINT),
 }
-
-
-@dataclass(frozen=True)
-class Document:
-    canvas: Canvas
-    labels: ReportLabels
-    images: ImageContents
-
-    @classmethod
-    def open(cls, media_store: MediaStore, findings: Findings, title: str) -> Self:
-        head = findings.letterhead
-        images = load_images(media_store, head.company_id, [head.logo, *findings.iterate_images()])
-        canvas = Canvas(title=title, author=head.company_name, language=head.locale)
-        return cls(canvas, ReportLabels(head.locale), images)
 
 
 def create_letterhead(document: Document, head: Letterhead, eyebrow: str) -> Block:
