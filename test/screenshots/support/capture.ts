@@ -29,6 +29,8 @@ function waitUntilIdle(page: Page): Promise<void> {
         await new Promise(requestAnimationFrame);
       }
       observer.disconnect();
+      // A lazy image that is out of view would never load.
+      for (const image of document.images) image.loading = 'eager';
       await Promise.allSettled([...document.images].map((image) => image.decode()));
     },
     { idleFrameCount: IDLE_FRAME_COUNT, maxFrameCount: MAX_FRAME_COUNT },

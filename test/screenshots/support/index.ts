@@ -10,6 +10,7 @@ import { captureVariants } from './capture';
 
 export * from '../../e2e/support';
 export * from './requests';
+export * from './steps';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
 const TRIAL_DURATION_MS = 14 * 24 * 60 * 60 * 1000;
