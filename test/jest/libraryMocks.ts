@@ -1,8 +1,14 @@
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('@gorhom/bottom-sheet', () => ({
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-  __esModule: true,
-}));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
+  // The library's mock never reports that the sheet has opened.
+  class BottomSheet extends libraryMock.default {
+    componentDidMount() {
+      this.props.onChange?.(0);
+    }
+  }
+  return { ...libraryMock, default: BottomSheet, __esModule: true };
+});
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
