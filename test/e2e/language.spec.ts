@@ -33,11 +33,13 @@ const SCREENS: [string, string[], string][] = [
   ['Mehr', ['Abonnement'], 'E-Mail schreiben'],
 ];
 
-async function chooseGerman(page: Page, rowName: RegExp): Promise<void> {
-  const response = page.waitForResponse((candidate) => candidate.request().method() === 'PATCH');
-  await page.getByRole('button', { name: rowName }).click();
+async function chooseGerman(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: /^Settings/ }).click();
+  await page.getByRole('button', { name: /^App language/ }).click();
   await page.getByRole('radio', { name: 'Deutsch' }).click();
-  await response;
+  await page.getByRole('button', { name: 'Berichte umstellen' }).click();
+  await expect(page.getByText(/^Deutsch · /)).toBeVisible();
 }
 
 async function openScreen(page: Page, tabName: string, buttonNames: string[]): Promise<void> {
@@ -61,11 +63,8 @@ test('acceptance 11: with German chosen, all screens and new PDFs are in German'
 }) => {
   test.slow();
   const { page, restart } = await openPhone({ user: company.admin, language: 'en' });
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: /^Settings/ }).click();
-  await chooseGerman(page, /^Company language/);
-  await chooseGerman(page, /^Language/);
   const { id } = await company.createProperty();
+  await chooseGerman(page);
   await company.createArea(id, { name: 'Treppenhaus A', labels: ['Stufen sauber'] });
   const area = await company.createArea(id, { name: 'WC', labels: ['Spiegel streifenfrei'] });
   const { tasks } = await company.completeInspection(area, 1);

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderUi } from '../../../test/renderUi';
 import { Text } from './Text';
 
-test('offers a way back after a render error', () => {
+test('mounts its children again after a render error', () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   let shouldThrow = true;
   function FailingScreen() {
@@ -13,7 +13,7 @@ test('offers a way back after a render error', () => {
   renderUi(<FailingScreen />);
 
   shouldThrow = false;
-  fireEvent.press(screen.getByText('Back to the app'));
+  fireEvent.press(screen.getByText('Try again'));
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
 });

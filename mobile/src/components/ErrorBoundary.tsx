@@ -6,11 +6,22 @@ import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
 
 interface ErrorBoundaryProps {
+  /** Leaves the failed screen. Without it the user can mount `children` again. */
+  onLeave?: () => void;
   children: ReactNode;
 }
 
-function CrashScreen({ onReset }: { onReset: () => void }): ReactElement {
+function CrashScreen({
+  onLeave,
+  onRetry,
+}: {
+  onLeave?: () => void;
+  onRetry: () => void;
+}): ReactElement {
   const { t } = useTranslation('common');
+  const action = onLeave
+    ? { label: t('back'), onPress: onLeave }
+    : { label: t('retry'), onPress: onRetry };
   return (
     <Screen>
       <ScrollContent contentContainerStyle={{ justifyContent: 'center' }}>
@@ -19,14 +30,14 @@ function CrashScreen({ onReset }: { onReset: () => void }): ReactElement {
           tone="error"
           title={t('crash.title')}
           message={t('crash.message')}
-          action={{ label: t('crash.action'), onPress: onReset }}
+          action={action}
         />
       </ScrollContent>
     </Screen>
   );
 }
 
-/** Catches render errors and offers to mount `children` again. Stored work is unaffected. */
+/** Catches render errors. Stored work is unaffected, and whatever is outside keeps running. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   state = { hasError: false };
 
@@ -36,6 +47,11 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
 
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    return <CrashScreen onReset={() => this.setState({ hasError: false })} />;
+    return (
+      <CrashScreen
+        onLeave={this.props.onLeave}
+        onRetry={() => this.setState({ hasError: false })}
+      />
+    );
   }
 }

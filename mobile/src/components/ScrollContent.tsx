@@ -11,7 +11,7 @@ import type { PressHandler } from './useExclusivePress';
 import { useRefreshControl } from './useRefreshControl';
 
 /** Leaves room for a field's error message between the focused input and the keyboard. */
-const INPUT_CLEARANCE = 56;
+export const INPUT_CLEARANCE = 56;
 
 interface ScrollContentProps extends ScrollViewProps {
   ref?: Ref<KeyboardAwareScrollViewRef>;

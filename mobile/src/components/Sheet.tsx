@@ -8,11 +8,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { spacing, useAppTheme } from '../theme';
-import { Column } from './layout';
 import { SheetBackground, SheetHandle } from './sheetParts';
 import { useSheetRegistration } from './SheetHost';
 import { Text } from './Text';
+import { useToastDismissal } from './ToastProvider';
 import { useBackButton } from './useBackButton';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { useConfirmDiscard } from './useLeaveGuard';
 
 const FADE_DURATION_MS = 150;
@@ -31,8 +32,35 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Turns off swipe-to-close, and makes the backdrop and Android Back ask before closing. */
   hasUnsavedChanges?: boolean;
+  /** Set for content that handles drags itself. Must not change while the sheet is open. */
+  hasOwnGestures?: boolean;
   onClose: () => void;
   children?: ReactNode;
+}
+
+function SheetContent({ title, header, footer, children }: SheetProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const { scrollRef, contentRef, revealFocusedInput } = useFocusedInputScroll();
+  return (
+    <BottomSheetScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      onLayout={revealFocusedInput}
+    >
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[styles.content, { paddingBottom: bottom + spacing.lg }]}
+      >
+        {header}
+        <Text variant="section" role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
+          {title}
+        </Text>
+        {children}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </BottomSheetScrollView>
+  );
 }
 
 function VisibleSheet(props: SheetProps): ReactElement {
@@ -50,6 +78,7 @@ function VisibleSheet(props: SheetProps): ReactElement {
   }
 
   useSheetRegistration();
+  useToastDismissal();
   useBackButton(requestClose);
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
@@ -67,6 +96,8 @@ function VisibleSheet(props: SheetProps): ReactElement {
         <Pressable
           role="button"
           aria-label={t('close')}
+          // The second tap of a double tap on the opening control lands here.
+          disabled={phase === 'opening'}
           onPress={requestClose}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
@@ -76,6 +107,7 @@ function VisibleSheet(props: SheetProps): ReactElement {
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose={!hasUnsavedChanges}
+          enableContentPanningGesture={!props.hasOwnGestures}
           enableOverDrag={false}
           overDragResistanceFactor={0}
           keyboardBlurBehavior="restore"
@@ -86,16 +118,9 @@ function VisibleSheet(props: SheetProps): ReactElement {
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <Column style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-              {props.header}
-              <Text variant="section" role="heading" style={styles.title}>
-                {title}
-              </Text>
-              <SheetPhaseContext value={phase}>{props.children}</SheetPhaseContext>
-              {props.footer ? <View style={styles.footer}>{props.footer}</View> : null}
-            </Column>
-          </BottomSheetScrollView>
+          <SheetPhaseContext value={phase}>
+            <SheetContent {...props} />
+          </SheetPhaseContext>
         </BottomSheet>
       </Animated.View>
     </Portal>
@@ -116,7 +141,7 @@ export function SheetRows({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   title: { fontSize: 20, lineHeight: 26 },
   footer: { gap: spacing.sm, paddingTop: spacing.xs },
   rows: { marginHorizontal: -spacing.lg },

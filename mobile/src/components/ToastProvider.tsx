@@ -1,4 +1,14 @@
-import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -10,7 +20,7 @@ const LONG_DURATION_MS = 8000;
 
 type ShowToast = (options: ToastOptions) => void;
 
-const ToastContext = createContext<ShowToast | null>(null);
+const ToastContext = createContext<Dispatch<SetStateAction<ToastOptions | null>> | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
@@ -35,7 +45,23 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-/** Returns a function that shows a short notice, replacing the previous one. */
+/**
+ * Returns a function that shows a short notice, replacing the previous one. A notice with an
+ * action is hidden when the screen loses focus, since the action belongs to that screen.
+ */
 export function useToast(): ShowToast {
-  return useRequiredContext(ToastContext, 'ToastProvider');
+  const setToast = useRequiredContext(ToastContext, 'ToastProvider');
+  const navigation = useContext(NavigationContext);
+  useEffect(
+    () =>
+      navigation?.addListener('blur', () => setToast((toast) => (toast?.action ? null : toast))),
+    [navigation, setToast],
+  );
+  return setToast;
+}
+
+/** Hides the current notice when the calling component mounts, since it could cover that. */
+export function useToastDismissal(): void {
+  const setToast = useRequiredContext(ToastContext, 'ToastProvider');
+  useEffect(() => setToast(null), [setToast]);
 }

@@ -4,11 +4,9 @@ import 'intl-pluralrules';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { z } from 'zod';
 
 import { de } from './de';
 import { en } from './en';
-import { translateIssue } from './validationMessages';
 
 export const languages = ['de', 'en'] as const;
 export type Language = (typeof languages)[number];
@@ -38,5 +36,3 @@ void i18n.use(initReactI18next).init({
   initAsync: false,
   interpolation: { escapeValue: false },
 });
-
-z.config({ customError: (issue) => translateIssue(i18n.getFixedT(null, 'common'), issue) });

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { importScreens } from '../screens/import/routes';
 import { insightsScreens } from '../screens/insights/routes';
 import { PendingPhotoRecovery } from '../screens/inspection/PendingPhotoRecovery';
@@ -56,9 +57,15 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabsScreen} />
-      {screenEntries.map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
-      ))}
+      <Stack.Group
+        screenLayout={({ navigation, children }) => (
+          <ErrorBoundary onLeave={navigation.goBack}>{children}</ErrorBoundary>
+        )}
+      >
+        {screenEntries.map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

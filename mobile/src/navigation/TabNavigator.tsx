@@ -8,6 +8,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { useMember } from '../hooks/useMember';
 import { useTaskCounts } from '../hooks/useTaskCounts';
 import { OverviewScreen } from '../screens/overview/OverviewScreen';
@@ -31,6 +32,11 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused }) => <Icon name={icon} color={focused ? 'primary' : 'textSecondary'} />,
   };
+}
+
+/** A tab that fails to render leaves the other tabs and the sync running. */
+function renderTabLayout({ children }: { children: ReactElement }): ReactElement {
+  return <ErrorBoundary>{children}</ErrorBoundary>;
 }
 
 function useTabBarOptions(): BottomTabNavigationOptions {
@@ -75,7 +81,7 @@ export function TabNavigator(): ReactElement {
   const tasksTab = <Tab.Screen name="Tasks" component={TasksScreen} options={tasksOptions} />;
   if (isForeman) {
     return (
-      <Tab.Navigator screenOptions={screenOptions}>
+      <Tab.Navigator screenOptions={screenOptions} screenLayout={renderTabLayout}>
         {tasksTab}
         <Tab.Screen
           name="SettingsTab"
@@ -86,7 +92,7 @@ export function TabNavigator(): ReactElement {
     );
   }
   return (
-    <Tab.Navigator screenOptions={screenOptions}>
+    <Tab.Navigator screenOptions={screenOptions} screenLayout={renderTabLayout}>
       <Tab.Screen
         name="Overview"
         component={OverviewScreen}

@@ -30,10 +30,13 @@ export function IncomingLinkProvider({ children }: { children: ReactNode }): Rea
   return <IncomingLinkContext value={{ url, setUrl }}>{children}</IncomingLinkContext>;
 }
 
-/** Calls `onLink` once for each incoming link for which `parse` returns a value. */
+/**
+ * Calls `onLink` once for each incoming link for which `parse` returns a value. `reopenLink`
+ * delivers the same link again, to the handlers that are mounted by then.
+ */
 export function useIncomingLink(
   parse: (url: string) => string | null,
-  onLink: (value: string) => void,
+  onLink: (value: string, reopenLink: () => void) => void,
 ): void {
   const { url, setUrl } = useRequiredContext(IncomingLinkContext, 'IncomingLinkProvider');
   const handleLink = useEffectEvent(onLink);
@@ -42,6 +45,6 @@ export function useIncomingLink(
   useEffect(() => {
     if (value === null) return;
     setUrl(null);
-    handleLink(value);
-  }, [setUrl, value]);
+    handleLink(value, () => setUrl(url));
+  }, [setUrl, url, value]);
 }

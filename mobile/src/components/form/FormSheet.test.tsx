@@ -1,8 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { z } from 'zod';
 
-import { emailAddress, FormSheet, requiredText, useAppForm, validateWith } from '..';
+import { emailAddress, FormSheet, requiredText, useAppForm, validateWith, z } from '..';
 import { renderUi } from '../../../../test/renderUi';
 
 const schema = z.object({ name: requiredText(5), email: emailAddress });

@@ -13,17 +13,25 @@ const ICONS = {
   empty: 'cloud-check-outline',
   waiting: 'cloud-upload-outline',
   offline: 'cloud-off-outline',
+  failed: 'cloud-refresh-outline',
   attention: 'cloud-alert-outline',
 } as const;
+
+function useSyncStatus(): keyof typeof ICONS {
+  const isOnline = useSyncState((state) => state.isOnline);
+  const hasFailed = useSyncState((state) => state.error !== null);
+  const outboxStatus = useLiveQuery(['outboxStatus'], getOutboxStatus).data ?? 'empty';
+  if (outboxStatus === 'attention') return outboxStatus;
+  if (!isOnline) return 'offline';
+  return outboxStatus === 'empty' && hasFailed ? 'failed' : outboxStatus;
+}
 
 /** The cloud icon of a header. It shows the state of the sync and opens its screen. */
 export function SyncButton(): ReactElement {
   const { t } = useTranslation('sync');
   const { colors } = useAppTheme();
   const navigation = useNavigation();
-  const isOnline = useSyncState((state) => state.isOnline);
-  const outboxStatus = useLiveQuery(['outboxStatus'], getOutboxStatus).data ?? 'empty';
-  const status = isOnline || outboxStatus === 'attention' ? outboxStatus : 'offline';
+  const status = useSyncStatus();
   return (
     <View>
       <IconButton

@@ -13,15 +13,21 @@ import { useApiClient } from '../useApiClient';
 import { useLocalStore } from '../useLocalStore';
 import { useOnlineMutation } from '../useOnlineMutation';
 
-/** Resolves to whether the share sheet opened. A failure is shown as a toast. */
-type SharePdf = (id: string) => Promise<boolean>;
-type RequestPdf = (client: ApiClient, id: string) => Promise<PdfDownload>;
+/** Resolves to whether the PDF was handed over. A failure is shown as a toast. */
+type PdfAction = (id: string) => Promise<boolean>;
+
+interface PdfRequest {
+  id: string;
+  requestPdf: (client: ApiClient, id: string) => Promise<PdfDownload>;
+  method: 'openFile' | 'shareFile';
+}
 
 interface PdfShare {
-  shareReport: SharePdf;
-  sharePreview: SharePdf;
-  shareInspection: SharePdf;
-  shareDoorLabels: SharePdf;
+  openReport: PdfAction;
+  openPreview: PdfAction;
+  shareReport: PdfAction;
+  shareInspection: PdfAction;
+  shareDoorLabels: PdfAction;
   isPending: boolean;
 }
 
@@ -32,29 +38,26 @@ async function deleteDownloadedPdfs(files: FileStore): Promise<void> {
   }
 }
 
-/** Downloads a PDF from the server and opens the system's sheet for viewing, printing or sending. */
+/** Downloads a PDF from the server, and opens it in a viewer or hands it to the share sheet. */
 export function usePdfShare(): PdfShare {
   const client = useApiClient();
   const { files } = useLocalStore();
   const { sharing } = useAdapters();
-  const { run, isPending } = useOnlineMutation(async (request: () => Promise<PdfDownload>) => {
-    const { url, fileName } = await request();
+  const { run, isPending } = useOnlineMutation(async ({ requestPdf, id, method }: PdfRequest) => {
+    const { url, fileName } = await requestPdf(client, id);
     await deleteDownloadedPdfs(files);
     await files.download(fileName, { url, timeoutMs: REQUEST_TIMEOUT_MS }).catch((cause) => {
       throw new NetworkError(cause);
     });
-    await sharing.shareFile(files.getUri(fileName), 'application/pdf');
+    await sharing[method](files.getUri(fileName), 'application/pdf');
   });
 
-  function createShare(requestPdf: RequestPdf): SharePdf {
-    return (id) => run(() => requestPdf(client, id));
-  }
-
   return {
-    shareReport: createShare(fetchReportPdf),
-    sharePreview: createShare(createReportPreview),
-    shareInspection: createShare(createInspectionPdf),
-    shareDoorLabels: createShare(createDoorLabels),
+    openReport: (id) => run({ id, requestPdf: fetchReportPdf, method: 'openFile' }),
+    openPreview: (id) => run({ id, requestPdf: createReportPreview, method: 'openFile' }),
+    shareReport: (id) => run({ id, requestPdf: fetchReportPdf, method: 'shareFile' }),
+    shareInspection: (id) => run({ id, requestPdf: createInspectionPdf, method: 'shareFile' }),
+    shareDoorLabels: (id) => run({ id, requestPdf: createDoorLabels, method: 'shareFile' }),
     isPending,
   };
 }

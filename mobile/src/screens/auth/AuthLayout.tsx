@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, IconButton, Screen, ScrollContent, Text } from '../../components';
 import { spacing, touchTarget } from '../../theme';
+import { useIsCompactHeight } from './useIsCompactHeight';
 
 /** The plain frame of the screens before sign-in. */
 export function AuthLayout({ children }: { children: ReactNode }): ReactElement {
@@ -13,8 +14,9 @@ export function AuthLayout({ children }: { children: ReactNode }): ReactElement 
   const navigation = useNavigation();
   const isFirstScreen = useRoute().name === 'SignIn';
   const { top } = useSafeAreaInsets();
+  const isCollapsed = useIsCompactHeight() && isFirstScreen;
   const header = (
-    <View style={[styles.header, { marginTop: top }]}>
+    <View style={[!isCollapsed && styles.header, { marginTop: top }]}>
       {!isFirstScreen && (
         <IconButton icon="arrow-left" label={t('back')} onPress={navigation.goBack} />
       )}

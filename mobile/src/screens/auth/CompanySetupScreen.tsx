@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { registerCompany } from '../../api/auth';
 import {
@@ -15,6 +14,7 @@ import {
   useIsFormDirty,
   useLeaveGuard,
   validateWith,
+  z,
 } from '../../components';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { useSignIn } from '../../hooks/auth/useSignIn';

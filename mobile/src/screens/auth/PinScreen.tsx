@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ApiError } from '../../api/errors';
 import { Column, EmptyState, Logo, Text } from '../../components';
@@ -12,15 +12,13 @@ import { AuthLayout } from './AuthLayout';
 import { PinPad } from './PinPad';
 import { PinEntryStatus, PinLockStatus } from './PinStatus';
 import type { AuthScreenProps } from './routes';
-
-/** Below this window height the keypad fits only with smaller keys and without the logo. */
-const COMPACT_HEIGHT = 740;
+import { useIsCompactHeight } from './useIsCompactHeight';
 
 export function PinScreen({ route, navigation }: AuthScreenProps<'Pin'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const { haptics } = useAdapters();
   const getErrorMessage = useErrorMessage();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsCompactHeight();
   const [pin, setPin] = useState('');
   const { greeting, blockingCode, lockSecondsLeft, error, isSubmitting, submit, clearError } =
     useForemanSignIn(route.params.linkToken);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
 
 import {
   Banner,
@@ -14,6 +13,7 @@ import {
   Text,
   useAppForm,
   validateWith,
+  z,
 } from '../../components';
 import { parseForemanLink } from '../../domain/foremanAccess';
 import { useRequestCode } from '../../hooks/auth/useRequestCode';
@@ -84,7 +84,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
 }
 
 const styles = StyleSheet.create({
-  intro: { paddingBottom: spacing.xl },
+  intro: { paddingVertical: spacing.md },
   name: { paddingTop: spacing.md },
   tagline: { fontSize: 18, lineHeight: 25 },
   trialHint: { flexGrow: 1 },

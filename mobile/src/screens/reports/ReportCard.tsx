@@ -10,7 +10,7 @@ import { spacing } from '../../theme';
 import { StatusBadge, statusByState } from './StatusBadge';
 import { useReportActions } from './useReportActions';
 
-const RING_SIZE = 56;
+export const RING_SIZE = 56;
 /** Below this width for the name, the badge moves to a line of its own. */
 const MIN_TEXT_WIDTH = 125;
 

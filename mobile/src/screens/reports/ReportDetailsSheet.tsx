@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, ListRow, ListSkeleton, QueryView, Sheet, SheetRows, Text } from '../../components';
-import { getReportState } from '../../domain/reportState';
+import { getReportState, isBuilt } from '../../domain/reportState';
 import { useDeliveries } from '../../hooks/reports/useReportQueries';
 import { useFormat } from '../../i18n';
 import type { ReportSummary } from '../../storage/queries/reports';
+import { ReportSharing } from './ReportSharing';
 import { appearanceByStatus, StatusBadge, statusByState } from './StatusBadge';
 
 interface ReportDetailsSheetProps {
@@ -22,7 +23,12 @@ export function ReportDetailsSheet({ report, onClose }: ReportDetailsSheetProps)
   const month = <Text variant="secondary">{format.monthYear(report.month)}</Text>;
   const time = report.sentAt ? format.dateTime(report.sentAt) : '';
   return (
-    <Sheet title={report.name} header={month} onClose={onClose}>
+    <Sheet
+      title={report.name}
+      header={month}
+      footer={isBuilt(state) && <ReportSharing reportId={report.id} />}
+      onClose={onClose}
+    >
       <Banner
         {...appearanceByStatus[statusByState[state]]}
         message={t(`explanation.${state}`, { time })}

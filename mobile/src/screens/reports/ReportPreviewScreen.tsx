@@ -41,7 +41,7 @@ function PreviewRow({ property }: { property: PropertySummary }): ReactElement {
           <Icon name="file-pdf-box" color="primary" />
         )
       }
-      onPress={() => pdf.sharePreview(property.id)}
+      onPress={() => pdf.openPreview(property.id)}
     />
   );
 }

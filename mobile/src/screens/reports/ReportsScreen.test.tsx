@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
+import { Linking } from 'react-native';
 
 import { createFakeNetwork } from '../../../../test/fakes/fakeNetwork';
 import { renderApp } from '../../../../test/render';
@@ -96,14 +97,14 @@ test('the search matches the month', async () => {
   expect(screen.queryByText('December 2026')).toBeNull();
 });
 
-test('opening the PDF shares the downloaded file', async () => {
+test('opening the PDF hands the downloaded file to a viewer', async () => {
   const { server, adapters } = await renderReports();
   server.setHandler('GET /reports/report-1/pdf', () => DOWNLOAD);
 
   await pressButton('Open PDF');
 
   await waitFor(() =>
-    expect(adapters.sharing.shareFile).toHaveBeenCalledWith(
+    expect(adapters.sharing.openFile).toHaveBeenCalledWith(
       expect.stringContaining('Report.pdf'),
       'application/pdf',
     ),
@@ -118,7 +119,7 @@ test('opening a PDF deletes the one before it and no photo', async () => {
 
   await pressButton('Open PDF');
 
-  await waitFor(() => expect(adapters.sharing.shareFile).toHaveBeenCalled());
+  await waitFor(() => expect(adapters.sharing.openFile).toHaveBeenCalled());
   expect((await files.listFiles()).map(({ name }) => name)).toEqual(['photo.jpg', 'Report.pdf']);
 });
 
@@ -189,6 +190,26 @@ test('the details name the address that was not reached', async () => {
   expect(screen.getByText(/Please check the addresses/)).toBeOnTheScreen();
 });
 
+test('the details open the page that the client sees', async () => {
+  const { server } = await renderReports();
+  server.setHandler('GET /reports/report-1/link', () => ({ url: 'https://example.com/r/token' }));
+  fireEvent.press(await screen.findByText('Hansa Tower'));
+
+  await pressButton('View in browser');
+
+  await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/r/token'));
+});
+
+test('the details share the PDF', async () => {
+  const { server, adapters } = await renderReports();
+  server.setHandler('GET /reports/report-1/pdf', () => DOWNLOAD);
+  fireEvent.press(await screen.findByText('Hansa Tower'));
+
+  await pressButton('Share PDF');
+
+  await waitFor(() => expect(adapters.sharing.shareFile).toHaveBeenCalledTimes(1));
+});
+
 test('offline, the list stays and says what needs a connection', async () => {
   const network = createFakeNetwork();
   await renderReports({}, { adapters: { network } });
@@ -217,5 +238,5 @@ test('the preview opens the PDF of the chosen property', async () => {
   fireEvent.press(await screen.findByText('Preview it so far'));
   fireEvent.press(await screen.findByText(/areas inspected/));
 
-  await waitFor(() => expect(adapters.sharing.shareFile).toHaveBeenCalledTimes(1));
+  await waitFor(() => expect(adapters.sharing.openFile).toHaveBeenCalledTimes(1));
 });

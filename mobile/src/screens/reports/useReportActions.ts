@@ -65,7 +65,7 @@ export function useReportActions(report: ReportSummary): Action[] {
   const openPdf: Action = {
     label: t('openPdf'),
     icon: 'file-pdf-box',
-    onPress: () => pdf.shareReport(report.id),
+    onPress: () => pdf.openReport(report.id),
   };
   const addRecipient: Action = {
     label: t('addRecipient'),

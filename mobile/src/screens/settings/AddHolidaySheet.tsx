@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { createHoliday, type HolidayCreation } from '../../api/holidays';
-import { FormSheet, useAppForm, validateWith } from '../../components';
-import { Field } from '../../components/Field';
+import { Field, FormSheet, useAppForm, validateWith, z } from '../../components';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { useApiClient } from '../../hooks/useApiClient';
 import { useOnlineMutation } from '../../hooks/useOnlineMutation';
@@ -12,7 +10,7 @@ import { useToday } from '../../hooks/useToday';
 import { useAdapters } from '../../providers/AdaptersProvider';
 import { DayPicker } from './DayPicker';
 
-const schema = z.object({ date: z.iso.date(), name: z.string().trim().max(MAX_NAME_LENGTH) });
+const schema = z.object({ date: z.string().min(1), name: z.string().trim().max(MAX_NAME_LENGTH) });
 
 export function AddHolidaySheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('settings');

@@ -6,11 +6,11 @@ import { updateCompany } from '../../api/company';
 import { IconRow, ListGroup, OptionSheet, SectionHeader } from '../../components';
 import { useApiClient } from '../../hooks/useApiClient';
 import { useCompany } from '../../hooks/useCompany';
-import { useOnlineMutation } from '../../hooks/useOnlineMutation';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { useLanguageOptions, type Language } from '../../i18n';
+import { useLanguageOptions } from '../../i18n';
 import { LogoRow } from './LogoRow';
 import { NameSheet } from './NameSheet';
+import { useChangeCompanyLanguage } from './useLanguageChange';
 
 export function CompanySection(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
@@ -19,10 +19,10 @@ export function CompanySection(): ReactElement {
   const company = useCompany();
   const guard = useWriteGuard();
   const languageOptions = useLanguageOptions();
-  const saveLocale = useOnlineMutation((locale: Language) => updateCompany(client, { locale }));
+  const changeLanguage = useChangeCompanyLanguage();
   const [openSheet, setOpenSheet] = useState<'name' | 'language' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const locale = saveLocale.pendingInput ?? company.locale;
+  const { locale } = company;
   return (
     <>
       <SectionHeader title={t('company.title')} />
@@ -60,7 +60,7 @@ export function CompanySection(): ReactElement {
           title={t('company.language')}
           options={languageOptions}
           value={locale}
-          onSelect={saveLocale.run}
+          onSelect={changeLanguage}
           onClose={closeSheet}
         />
       )}

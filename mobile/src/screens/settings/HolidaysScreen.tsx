@@ -5,6 +5,7 @@ import { deleteHoliday } from '../../api/holidays';
 import type { Holiday } from '../../api/types';
 import {
   Button,
+  Column,
   EmptyState,
   GroupItem,
   groupRows,
@@ -25,6 +26,7 @@ import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { useFormat } from '../../i18n';
 import { listHolidaysFrom } from '../../storage/queries/holidays';
 import { spacing } from '../../theme';
+import { AdministrationNotice } from '../properties/shared/AdministrationNotice';
 import { AddHolidaySheet } from './AddHolidaySheet';
 import { HolidayRegionField } from './HolidayRegionField';
 
@@ -70,7 +72,12 @@ function HolidayList({ holidays }: { holidays: Holiday[] }): ReactElement {
     <List
       data={groupRows(holidays, ({ date }) => date.slice(0, 'YYYY'.length))}
       keyExtractor={({ item }) => item.id}
-      ListHeaderComponent={HolidayRegionField}
+      ListHeaderComponent={
+        <Column>
+          <AdministrationNotice />
+          <HolidayRegionField />
+        </Column>
+      }
       ListEmptyComponent={
         <EmptyState
           icon="calendar-blank-outline"

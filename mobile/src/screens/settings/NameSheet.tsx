@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { FormSheet, requiredText, useAppForm, validateWith } from '../../components';
+import { FormSheet, requiredText, useAppForm, validateWith, z } from '../../components';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { useOnlineMutation } from '../../hooks/useOnlineMutation';
 

@@ -9,32 +9,13 @@ import {
   OptionSheet,
   SectionHeader,
   SwitchRow,
-  useToast,
 } from '../../components';
 import { useApiClient } from '../../hooks/useApiClient';
 import { useMember } from '../../hooks/useMember';
 import { useOnlineMutation } from '../../hooks/useOnlineMutation';
-import { useSession } from '../../hooks/useSession';
-import { useLanguage, useLanguageOptions, type Language } from '../../i18n';
+import { useLanguage, useLanguageOptions } from '../../i18n';
 import { NameSheet } from './NameSheet';
-
-/** The app switches at once, offline too; the server needs the language only for e-mails. */
-function useChangeLanguage(): (language: Language) => Promise<void> {
-  const { t } = useTranslation('settings');
-  const client = useApiClient();
-  const showToast = useToast();
-  const { email } = useMember();
-  const updateSettings = useSession((state) => state.updateSettings);
-  const save = useOnlineMutation((locale: Language) => updateProfile(client, { locale }), {
-    errorDisplay: 'inline',
-  });
-  return async (language) => {
-    await updateSettings({ language });
-    const isSaved = await save.run(language);
-    if (!isSaved && email)
-      showToast({ message: t('profile.languageLocalOnly', { lng: language }) });
-  };
-}
+import { useChangeAppLanguage } from './useLanguageChange';
 
 export function ProfileSection(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
@@ -42,7 +23,7 @@ export function ProfileSection(): ReactElement {
   const member = useMember();
   const language = useLanguage();
   const languageOptions = useLanguageOptions();
-  const changeLanguage = useChangeLanguage();
+  const changeLanguage = useChangeAppLanguage();
   const update = useOnlineMutation((changes: ProfileUpdate) => updateProfile(client, changes));
   const [openSheet, setOpenSheet] = useState<'name' | 'language' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);

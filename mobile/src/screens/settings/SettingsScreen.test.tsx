@@ -14,12 +14,41 @@ test('switches the language offline and keeps it after a restart', async () => {
   const { server, restart } = await renderSettings();
   server.isReachable = false;
 
-  fireEvent.press(screen.getByText('Language'));
+  fireEvent.press(screen.getByText('App language'));
   fireEvent.press(screen.getByText('Deutsch'));
   await screen.findByText(/Die App ist umgestellt/);
   await restart();
 
   expect(await screen.findByText('Ihr Konto')).toBeOnTheScreen();
+});
+
+async function chooseGerman(rowTitle, options = {}) {
+  const app = await renderSettings(options);
+  app.server.setHandler('PATCH /me', () => null);
+  app.server.setHandler('PATCH /company', () => null);
+  fireEvent.press(screen.getByText(rowTitle));
+  fireEvent.press(screen.getByText('Deutsch'));
+  return app;
+}
+
+test.each([
+  ['App language', 'Berichte umstellen'],
+  ['Company language', 'Switch reports'],
+])('an administrator switches the reports through "%s"', async (rowTitle, confirmLabel) => {
+  const { server } = await chooseGerman(rowTitle);
+
+  fireEvent.press(await screen.findByText(confirmLabel));
+
+  await expectRequest(server, 'PATCH /company', { locale: 'de' });
+});
+
+test('an administrator switches the app and keeps the language of the reports', async () => {
+  const { server } = await chooseGerman('App language');
+
+  fireEvent.press(await screen.findByText('Auf Englisch lassen'));
+
+  expect(await screen.findByText(/^English · /)).toBeOnTheScreen();
+  expect(server.listRequests('PATCH /company')).toEqual([]);
 });
 
 test('keeps a typed name and says why it cannot be saved offline', async () => {

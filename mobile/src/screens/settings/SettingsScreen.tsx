@@ -23,9 +23,9 @@ function SettingsContent(): ReactElement {
           <SyncStatusRow />
         </ListGroup>
       )}
-      <SignOutButton />
       {role === 'admin' && <CompanySection />}
       <DataSection />
+      <SignOutButton />
       <Text variant="secondary" align="center">
         {t('version', { version: Constants.expoConfig?.version })}
       </Text>

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Card, CardActions, IconTile, ListRow } from '../../components';
-import type { Action } from '../../components/Button';
+import { Card, CardActions, IconTile, ListRow, type Action } from '../../components';
 
 interface AttentionCardProps {
   title: string;

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text, useConfirm } from '../../components';
-import type { Action } from '../../components/Button';
+import { Text, useConfirm, type Action } from '../../components';
 import { useAdapters } from '../../providers/AdaptersProvider';
 import type { Commands } from '../../sync/commands';
 import type { BrokenImage } from '../../sync/outboxSummary';

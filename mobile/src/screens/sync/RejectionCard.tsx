@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../components';
-import type { Action } from '../../components/Button';
+import { Text, type Action } from '../../components';
 import { PhotoStrip } from '../../components/photos';
 import { listPhotoKeys, listRatedPoints } from '../../domain/changes';
 import { toPhotos } from '../../domain/photos';
@@ -15,7 +14,7 @@ import { describeChanges } from './describeChanges';
 import { getRejectionReason, getRejectionTitle } from './describeRejection';
 import { useRecovery } from './useRecovery';
 
-function useWayForward({ code, changes, subjectId }: Rejection): Action | null {
+function useRecoveryAction({ code, changes, subjectId }: Rejection): Action | null {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const recover = useRecovery();
@@ -40,11 +39,11 @@ function useWayForward({ code, changes, subjectId }: Rejection): Action | null {
 export function RejectionCard({ rejection }: { rejection: Rejection }): ReactElement {
   const { t } = useTranslation('sync');
   const recover = useRecovery();
-  const wayForward = useWayForward(rejection);
+  const recoveryAction = useRecoveryAction(rejection);
   const { changes, subject } = rejection;
   const content = describeChanges(t, changes);
   const photoKeys = listPhotoKeys(changes);
-  const holdsWork = photoKeys.length > 0 || listRatedPoints(changes).length > 0;
+  const hasContent = photoKeys.length > 0 || listRatedPoints(changes).length > 0;
   const confirmation = {
     title: t('confirmDiscard.title'),
     message: t('confirmDiscard.message', { title: subject.title, content }),
@@ -52,21 +51,21 @@ export function RejectionCard({ rejection }: { rejection: Rejection }): ReactEle
     destructive: true,
   };
   const dismiss: Action = {
-    label: holdsWork ? t('action.discard') : t('action.dismiss'),
+    label: hasContent ? t('action.discard') : t('action.dismiss'),
     icon: 'close',
     onPress: () =>
       recover(
-        (commands) => commands.dismissRejected(changes.map((change) => change.id)),
-        holdsWork ? confirmation : undefined,
+        (commands) => commands.dismissRejected(changes.map(({ id }) => id)),
+        hasContent ? confirmation : undefined,
       ),
   };
   return (
     <AttentionCard
       title={getRejectionTitle(t, rejection)}
       message={getRejectionReason(t, rejection)}
-      actions={wayForward ? [wayForward, dismiss] : [dismiss]}
+      actions={recoveryAction ? [recoveryAction, dismiss] : [dismiss]}
     >
-      {holdsWork && (
+      {hasContent && (
         <View style={styles.content}>
           <Text variant="label">{content}</Text>
           {photoKeys.length > 0 && (

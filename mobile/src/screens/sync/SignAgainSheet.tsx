@@ -28,7 +28,7 @@ export function SignAgainSheet({ image, onClose }: SignAgainSheetProps): ReactEl
     <Sheet
       title={t('action.signAgain')}
       onClose={onClose}
-      // Also keeps a downward stroke from dragging the sheet.
+      hasOwnGestures
       hasUnsavedChanges={isDrawing || dataUri !== null}
       footer={
         <Button

@@ -1,5 +1,4 @@
-import { useConfirm, useToast } from '../../components';
-import type { ConfirmOptions } from '../../components/ConfirmProvider';
+import { useConfirm, useToast, type ConfirmOptions } from '../../components';
 import { useCommands } from '../../hooks/useCommands';
 import { useErrorMessage } from '../../i18n';
 import type { Commands } from '../../sync/commands';

@@ -1,13 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { createForeman } from '../../api/members';
-import { FormSheet, requiredText, useAppForm, validateWith } from '../../components';
+import {
+  Field,
+  FilterChips,
+  FormSheet,
+  requiredText,
+  useAppForm,
+  validateWith,
+  z,
+} from '../../components';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { useApiClient } from '../../hooks/useApiClient';
 import { useCompany } from '../../hooks/useCompany';
 import { useOnlineMutation } from '../../hooks/useOnlineMutation';
+import { useLanguageOptions } from '../../i18n';
 import { useAdapters } from '../../providers/AdaptersProvider';
 import { ForemanLinkSheet } from './ForemanLinkSheet';
 import { createPinSchema, pinInputProps } from './pinField';
@@ -20,7 +28,7 @@ interface CreateForemanSheetProps {
   onClose: () => void;
 }
 
-/** Asks for a name and a PIN, and then shows the new foreman's link. */
+/** Asks for a name, a PIN and a language, and then shows the new foreman's link. */
 export function CreateForemanSheet({
   propertyIds,
   onCreated,
@@ -28,12 +36,14 @@ export function CreateForemanSheet({
 }: CreateForemanSheetProps): ReactElement {
   const { t } = useTranslation('team');
   const client = useApiClient();
-  const { locale } = useCompany();
+  const languageOptions = useLanguageOptions();
+  const [locale, setLocale] = useState(useCompany().locale);
   const [id] = useState(useAdapters().generateId);
   const [link, setLink] = useState<{ name: string; url: string } | null>(null);
   const schema = z.object({ name: requiredText(MAX_NAME_LENGTH), pin: createPinSchema(t) });
   const save = useOnlineMutation(
-    (values: z.infer<typeof schema>) => createForeman(client, { ...values, id, propertyIds }),
+    (values: z.infer<typeof schema>) =>
+      createForeman(client, { ...values, id, locale, propertyIds }),
     { onSuccess: (url, { name }) => setLink({ name, url }), errorDisplay: 'inline' },
   );
   const form = useAppForm({
@@ -62,6 +72,9 @@ export function CreateForemanSheet({
       <form.AppField name="pin">
         {(field) => <field.Text {...pinInputProps} label={t('pin.label')} hint={t('pin.hint')} />}
       </form.AppField>
+      <Field label={t('add.language')}>
+        <FilterChips options={languageOptions} value={locale} onChange={setLocale} />
+      </Field>
     </FormSheet>
   );
 }

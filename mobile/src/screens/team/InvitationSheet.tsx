@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { inviteMember } from '../../api/members';
 import {
@@ -11,6 +10,7 @@ import {
   useAppForm,
   useToast,
   validateWith,
+  z,
 } from '../../components';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { useApiClient } from '../../hooks/useApiClient';
@@ -20,24 +20,30 @@ import { useAdapters } from '../../providers/AdaptersProvider';
 const schema = z.object({ name: requiredText(MAX_NAME_LENGTH), email: emailAddress });
 
 interface InvitationSheetProps {
-  onCreated: (memberId: string) => void;
+  /** The properties that the new site manager is assigned to. */
+  propertyIds?: string[];
+  onCreated?: (memberId: string) => void;
   onClose: () => void;
 }
 
-export function InvitationSheet({ onCreated, onClose }: InvitationSheetProps): ReactElement {
+export function InvitationSheet({
+  propertyIds,
+  onCreated,
+  onClose,
+}: InvitationSheetProps): ReactElement {
   const { t } = useTranslation('team');
   const client = useApiClient();
   const showToast = useToast();
   const [id] = useState(useAdapters().generateId);
   const save = useOnlineMutation(
     (values: z.infer<typeof schema>) =>
-      inviteMember(client, { ...values, id, role: 'siteManager' }),
+      inviteMember(client, { ...values, id, propertyIds, role: 'siteManager' }),
     {
       errorDisplay: 'inline',
       onSuccess: (_result, { email }) => {
         showToast({ message: t('invitation.sent', { email }), tone: 'success' });
         onClose();
-        onCreated(id);
+        onCreated?.(id);
       },
     },
   );

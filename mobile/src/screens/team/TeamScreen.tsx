@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Member } from '../../api/types';
 import {
+  Column,
   EmptyState,
   GroupItem,
   groupRows,
@@ -17,6 +19,9 @@ import {
 import { useTeam, type Team } from '../../hooks/team/useTeam';
 import { useSyncNow } from '../../hooks/useSyncNow';
 import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
+import { AdministrationNotice } from '../properties/shared/AdministrationNotice';
+import { NoMatches } from '../properties/shared/NoMatches';
 import { AddMemberButton } from './AddMemberButton';
 import { MemberRow } from './MemberRow';
 
@@ -30,11 +35,12 @@ function getSection(member: Member): (typeof SECTIONS)[number] {
 interface MemberListProps {
   team: Team;
   search: string;
+  onClearSearch: () => void;
   onOpen: (memberId: string) => void;
 }
 
-function MemberList({ team, search, onOpen }: MemberListProps): ReactElement {
-  const { t } = useTranslation(['team', 'common']);
+function MemberList({ team, search, onClearSearch, onOpen }: MemberListProps): ReactElement {
+  const { t } = useTranslation('team');
   const syncNow = useSyncNow();
   const matches = team.members
     .filter(({ name, email }) => matchesSearch(search, name, email))
@@ -53,8 +59,15 @@ function MemberList({ team, search, onOpen }: MemberListProps): ReactElement {
       data={groupRows(matches, getSection)}
       keyExtractor={({ item }) => item.id}
       startsWithHeading
+      ListHeaderComponent={
+        // The gap after the empty view exists only while the notice is shown.
+        <Column gap={spacing.lg}>
+          <View />
+          <AdministrationNotice />
+        </Column>
+      }
       onRefresh={syncNow}
-      ListEmptyComponent={<EmptyState icon="magnify" title={t('common:noResults')} />}
+      ListEmptyComponent={<NoMatches onClear={onClearSearch} />}
       ListFooterComponent={team.members.length === 1 ? invitation : null}
       renderItem={({ item: { item: member, ...row } }) => (
         <>
@@ -88,7 +101,14 @@ export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElemen
   return (
     <Screen header={header} footer={<AddMemberButton onCreated={openMember} />}>
       <QueryView query={query}>
-        {(team) => <MemberList team={team} search={search} onOpen={openMember} />}
+        {(team) => (
+          <MemberList
+            team={team}
+            search={search}
+            onClearSearch={() => setSearch('')}
+            onOpen={openMember}
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { renewForemanLink, resetPin } from '../../api/members';
 import type { Member } from '../../api/types';
@@ -12,6 +11,7 @@ import {
   useConfirm,
   useToast,
   validateWith,
+  z,
 } from '../../components';
 import { useApiClient } from '../../hooks/useApiClient';
 import { useOnlineMutation } from '../../hooks/useOnlineMutation';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { TextInputProps } from 'react-native';
-import { z } from 'zod';
 
+import { z } from '../../components';
 import { MAX_PIN_LENGTH, PIN_PATTERN } from '../../domain/foremanAccess';
 
 /** The PIN stays visible, since the administrator has to pass it on. */

@@ -130,3 +130,14 @@ test('resets the PIN of a locked foreman', async () => {
   await waitFor(() => expect(screen.queryByText('Locked')).toBeNull());
   expect(server.listRequests('PUT /members/foreman-1/pin')[0].body).toEqual({ pin: '2580' });
 });
+
+test("creates a foreman in another language than the company's", async () => {
+  const { server } = await openAddSheet('Create foreman', { Name: 'Marek', PIN: '1234' });
+  server.setHandler('POST /members/foremen', () => ({ url: 'https://reinblick.example/f/1' }));
+
+  fireEvent.press(screen.getByText('Deutsch'));
+  fireEvent.press(screen.getByText('Create and show link'));
+
+  await screen.findByText('Share link');
+  expect(server.listRequests('POST /members/foremen')[0].body).toMatchObject({ locale: 'de' });
+});
