@@ -6,7 +6,13 @@ function selectRows<Row>(database: Database, sql: string, parameters: SqlValue[]
   const statement = database.prepare(sql, parameters);
   try {
     const rows: Row[] = [];
-    while (statement.step()) rows.push(statement.getAsObject() as Row);
+    // Like expo-sqlite, reads the names once. `getAsObject` reads them again for every row.
+    const columns = statement.getColumnNames();
+    while (statement.step()) {
+      const row: Record<string, unknown> = {};
+      statement.get().forEach((value, index) => (row[columns[index]!] = value));
+      rows.push(row as Row);
+    }
     return rows;
   } finally {
     statement.free();
