@@ -37,6 +37,25 @@ test('a pull does not overwrite a pending rating', async () => {
   ]);
 });
 
+test('a pull keeps the latest pending rating of each point in its own inspection', async () => {
+  const phone = await openSeededEngine({ rows: buildStructure() });
+  await phone.commands.ratePoint('area-2', { pointId: 'point-3', result: 'ok' });
+  await phone.commands.ratePoint('area-1', { pointId: 'point-1', result: 'ok' });
+  await phone.sync();
+  await phone.commands.ratePoint('area-1', DEFECT);
+  await phone.commands.ratePoint('area-1', { pointId: 'point-2', result: 'ok' });
+  await phone.commands.ratePoint('area-2', { ...DEFECT, pointId: 'point-3' });
+  // The page has rows, but lacks the acknowledged changes.
+  phone.server.setHandler('GET /sync', () => ({ ...phone.server.getPage(null), reset: false }));
+
+  await phone.scheduler.pullNow();
+
+  expect((await phone.read(readInspection)).ratings).toMatchObject([
+    DEFECT,
+    { pointId: 'point-2', result: 'ok' },
+  ]);
+});
+
 test('an acknowledged rating stays shown until a pull contains it', async () => {
   const phone = await openSeededEngine({ rows: RUNNING });
   await phone.commands.ratePoint('area-1', DEFECT);

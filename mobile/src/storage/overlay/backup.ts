@@ -3,21 +3,24 @@
  * each affected row moves to a backup table, so that all local changes can be taken out again.
  */
 import type { Transaction } from '../database';
-import { upsertRows } from '../rows';
+import { IN_JSON_ARRAY, upsertRows } from '../rows';
 
 const WORK_TABLES = ['inspections', 'ratings', 'tasks'] as const;
 
-/** Replaces the rows whose columns equal `filter` with `rows`, which are marked as pending. */
+/**
+ * Replaces the rows that match `filter` with `rows`, which are marked as pending. A column matches
+ * its value in `filter`, or any item of an array.
+ */
 export async function overlayRows(
   transaction: Transaction,
   table: (typeof WORK_TABLES)[number],
-  filter: Record<string, string>,
+  filter: Record<string, string | string[]>,
   rows: object[],
 ): Promise<void> {
   const condition = Object.keys(filter)
-    .map((column) => `${column} = ?`)
+    .map((column) => `${column} ${IN_JSON_ARRAY}`)
     .join(' AND ');
-  const parameters = Object.values(filter);
+  const parameters = Object.values(filter).map((value) => JSON.stringify([value].flat()));
   await transaction.run(
     `INSERT INTO ${table}Backup SELECT * FROM ${table} WHERE ${condition} AND isPending = 0`,
     parameters,

@@ -60,16 +60,19 @@ export async function overlayStart(
   await overlayInspection(transaction, { ...inspection, checklist });
 }
 
-export async function overlayRating(
+/** `changes` all name `inspectionId`. Of two for one point, the later stays. */
+export async function overlayRatings(
   transaction: Transaction,
-  change: ChangeOf<'ratePoint'>,
+  inspectionId: string,
+  changes: ChangeOf<'ratePoint'>[],
   author: Author,
 ): Promise<void> {
-  const inspection = await getInspection(transaction, change.inspectionId);
+  const inspection = await getInspection(transaction, inspectionId);
   if (inspection?.status !== 'inProgress') return;
   if (!inspection.isPending) await overlayInspection(transaction, inspection);
-  const filter = { inspectionId: inspection.id, pointId: change.pointId };
-  await overlayRows(transaction, 'ratings', filter, [buildRating(inspection.id, change, author)]);
+  const rows = changes.map((change) => buildRating(inspection.id, change, author));
+  const filter = { inspectionId: inspection.id, pointId: rows.map((row) => row.pointId) };
+  await overlayRows(transaction, 'ratings', filter, rows);
 }
 
 /** Like the server, treats a second signed completion as an inspection of its own. */

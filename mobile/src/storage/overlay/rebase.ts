@@ -1,10 +1,11 @@
+import type { ChangeOf } from '../../api/types';
 import type { Transaction } from '../database';
 import { listEntries, type OutboxEntry } from '../outbox';
 import { restoreServerRows } from './backup';
 import {
   overlayCompletion,
   overlayDiscard,
-  overlayRating,
+  overlayRatings,
   overlayStart,
   type Author,
 } from './inspections';
@@ -19,13 +20,33 @@ export function overlayChange(
     case 'startInspection':
       return overlayStart(transaction, change, author);
     case 'ratePoint':
-      return overlayRating(transaction, change, author);
+      return overlayRatings(transaction, change.inspectionId, [change], author);
     case 'completeInspection':
       return overlayCompletion(transaction, change, author, outcome?.inspectionId ?? null);
     case 'discardInspection':
       return overlayDiscard(transaction, change);
     default:
       return overlayTaskChange(transaction, change, author);
+  }
+}
+
+/** Consecutive ratings of one inspection, which are most of an outbox, share their statements. */
+async function replayEntries(
+  transaction: Transaction,
+  entries: OutboxEntry[],
+  author: Author,
+): Promise<void> {
+  let ratings: ChangeOf<'ratePoint'>[] = [];
+  for (const [index, { change, outcome }] of entries.entries()) {
+    if (change.type !== 'ratePoint') {
+      await overlayChange(transaction, { change, outcome }, author);
+      continue;
+    }
+    ratings.push(change);
+    const next = entries[index + 1]?.change;
+    if (next?.type === 'ratePoint' && next.inspectionId === change.inspectionId) continue;
+    await overlayRatings(transaction, change.inspectionId, ratings, author);
+    ratings = [];
   }
 }
 
@@ -40,7 +61,6 @@ export async function rebaseChanges(
 ): Promise<void> {
   await restoreServerRows(transaction);
   await updateServerRows?.();
-  for (const entry of await listEntries(transaction, ['held', 'queued', 'applied'])) {
-    await overlayChange(transaction, entry, author);
-  }
+  const entries = await listEntries(transaction, ['held', 'queued', 'applied']);
+  await replayEntries(transaction, entries, author);
 }
