@@ -48,7 +48,7 @@ const WORK_TABLES = `
     photoMarks TEXT, ratedAt TEXT, ratedById TEXT, isPending INTEGER NOT NULL DEFAULT 0,
     UNIQUE (inspectionId, pointId)
   );
-  CREATE INDEX defectsByInspection ON ratings (inspectionId) WHERE result = 'deficient';
+  CREATE INDEX defectsByTime ON ratings (ratedAt) WHERE result = 'deficient';
   CREATE INDEX pendingRatings ON ratings (isPending) WHERE isPending = 1;
   CREATE TABLE ratingsBackup AS SELECT * FROM ratings;
 

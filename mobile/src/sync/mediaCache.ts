@@ -15,17 +15,22 @@ const OWN_TASK_PHOTO_KEYS = `
   SELECT value FROM tasks, json_each(photoKeys)
   WHERE status IN ('open', 'returned') AND foremanId = ?1`;
 
+const RECENT_PHOTO_COUNT = 150;
+
 /** The newest photos that an inspection can show as "Task still open" or "Deficient last time". */
 const RECENT_DEFECT_PHOTOS = `
   SELECT value, foundAt FROM tasks, json_each(photoKeys) WHERE status IN ('open', 'returned')
   UNION
-  SELECT value, ratedAt
-  FROM ratings JOIN inspections AS own ON own.id = inspectionId, json_each(photoKeys)
-  WHERE result = 'deficient' AND own.status = 'completed' AND NOT EXISTS (
-    SELECT 1 FROM inspections
-    WHERE areaId = own.areaId AND status = 'completed' AND completedAt > own.completedAt
+  SELECT * FROM (
+    SELECT value, ratedAt
+    FROM ratings CROSS JOIN inspections AS own ON own.id = inspectionId, json_each(photoKeys)
+    WHERE result = 'deficient' AND own.status = 'completed' AND NOT EXISTS (
+      SELECT 1 FROM inspections
+      WHERE areaId = own.areaId AND status = 'completed' AND completedAt > own.completedAt
+    )
+    ORDER BY ratedAt DESC LIMIT ${RECENT_PHOTO_COUNT}
   )
-  ORDER BY foundAt DESC LIMIT 150`;
+  ORDER BY foundAt DESC LIMIT ${RECENT_PHOTO_COUNT}`;
 
 /** Returns the URI of a file on the phone, which it downloads first if necessary. */
 export async function getMediaUri(
