@@ -9,6 +9,8 @@ export interface TaskSummary extends Omit<
   'events' | 'ratingId' | 'inspectionId' | 'pointId' | 'foundAt' | 'createdAt' | 'attemptCount'
 > {
   isPending?: boolean;
+  /** Whether the foreman has started a report on this phone and not sent it. */
+  hasDraft?: boolean;
 }
 
 export function formatLocation(task: Pick<Task, 'propertyName' | 'areaName'>): string {

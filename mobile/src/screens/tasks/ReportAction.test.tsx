@@ -1,11 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { FAKE_PHOTO } from '../../../../test/fakes/fakeAdapters';
 import { renderApp } from '../../../../test/render';
+import { pressButton } from '../../../../test/server/checklistFixture';
 import { buildCompany, buildForeman, buildTask } from '../../../../test/server/rows';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 async function openReportSheet(company = buildCompany()) {
   const app = await renderApp({
@@ -63,6 +61,16 @@ test('offline, a reported task is in review and marked as not synced', async () 
   );
 });
 
+test('a refused report is announced above the task list', async () => {
+  const { server } = await openReportSheet();
+  server.answerChange = () => ({ status: 'rejected', code: 'not_found' });
+  await addPhoto();
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText('Some of your work did not go through')).toBeOnTheScreen();
+});
+
 test('the draft is back after a restart', async () => {
   const { restart } = await openReportSheet();
   await addPhoto();
@@ -72,6 +80,28 @@ test('the draft is back after a restart', async () => {
   expect(await screen.findByText(/started but not sent/)).toBeOnTheScreen();
   await pressButton('Report done');
   expect(await screen.findByRole('button', { name: /^Remove photo 1/ })).toBeOnTheScreen();
+});
+
+test('the sheet reopens with the pending photo after Android ended the app', async () => {
+  const { adapters, restart } = await openReportSheet();
+  adapters.camera.takePhoto.mockReturnValue(new Promise(() => {}));
+  adapters.camera.getPendingPhoto.mockResolvedValueOnce(FAKE_PHOTO);
+  await pressButton(/^Add photo/);
+  await waitFor(() => expect(adapters.camera.takePhoto).toHaveBeenCalled());
+
+  await restart();
+
+  expect(await screen.findByRole('button', { name: /^Remove photo 1/ })).toBeOnTheScreen();
+});
+
+test('the task list marks a report that was started and not sent', async () => {
+  await openReportSheet();
+  await addPhoto();
+  await pressButton('Close');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
 });
 
 test('a blocked camera is explained', async () => {

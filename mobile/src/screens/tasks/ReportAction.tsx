@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Task } from '../../api/types';
 import { Button, Text, useToast } from '../../components';
-import { usePhotoDraft } from '../../hooks/photos/usePhotoDraft';
+import { useDraft } from '../../hooks/useDraft';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import type { RootScreenProps } from '../../navigation/types';
 import { getReworkDraftKey } from '../../storage/drafts';
@@ -19,9 +19,7 @@ export function ReportAction({ task }: { task: Task }): ReactElement {
   const { isReporting } = useRoute<ScreenProps['route']>().params;
   const guardWrite = useWriteGuard();
   const showToast = useToast();
-  const editor = usePhotoDraft(getReworkDraftKey(task.id), {
-    returnTo: { name: 'TaskDetail', params: { taskId: task.id, isReporting: true } },
-  });
+  const hasDraft = Boolean(useDraft(getReworkDraftKey(task.id)).data);
 
   function leaveTask(): void {
     showToast({ message: t('report.saved'), tone: 'success' });
@@ -30,21 +28,19 @@ export function ReportAction({ task }: { task: Task }): ReactElement {
 
   return (
     <>
-      {editor.hasDraft && (
+      {hasDraft && (
         <Text variant="secondary" color="warning" align="center">
           {t('report.draft')}
         </Text>
       )}
       <Button
         label={t('report.action')}
-        icon="camera-outline"
+        icon="check"
         onPress={guardWrite(() => navigation.setParams({ isReporting: true }))}
       />
-      {isReporting && editor.draft && (
+      {isReporting && (
         <ReportDoneSheet
           task={task}
-          draft={editor.draft}
-          editor={editor}
           onReported={leaveTask}
           onClose={() => navigation.setParams({ isReporting: false })}
         />

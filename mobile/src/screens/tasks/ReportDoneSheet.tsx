@@ -2,57 +2,47 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Task } from '../../api/types';
-import { Banner, Button, ErrorBanner, Sheet, Text, TextField } from '../../components';
+import { Banner, Button, ErrorBanner, Sheet, Skeleton, Text, TextField } from '../../components';
 import { CaptureProblemBanner, PhotoGrid } from '../../components/photos';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { toPhotos, type PhotoDraft } from '../../domain/photos';
-import type { PhotoDraftEditor } from '../../hooks/photos/usePhotoDraft';
+import { usePhotoDraft } from '../../hooks/photos/usePhotoDraft';
 import { useCommands } from '../../hooks/useCommands';
+import { getReworkDraftKey } from '../../storage/drafts';
+
+/** Close to the form's height, so that the sheet does not jump once the draft has been read. */
+const SKELETON_HEIGHT = 270;
 
 interface ReportDoneSheetProps {
   task: Task;
-  draft: PhotoDraft;
-  editor: PhotoDraftEditor;
   onReported: () => void;
-  /** Closing keeps the draft. */
   onClose: () => void;
 }
 
-export function ReportDoneSheet(props: ReportDoneSheetProps): ReactElement {
-  const { task, draft, editor } = props;
+function ReportForm({ task, onReported }: ReportDoneSheetProps): ReactElement {
   const { t } = useTranslation('tasks');
   const commands = useCommands();
+  const editor = usePhotoDraft(getReworkDraftKey(task.id), {
+    returnTo: { name: 'TaskDetail', params: { taskId: task.id, isReporting: true } },
+  });
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [saveError, setSaveError] = useState<unknown>(null);
-  const hasPhoto = draft.photoKeys.length > 0;
 
-  async function submitReport(): Promise<void> {
+  async function submitReport({ photoKeys, note }: PhotoDraft): Promise<void> {
     setWasSubmitted(true);
-    if (!hasPhoto) return;
-    try {
-      const note = draft.note.trim() || null;
-      await commands.reportTaskDone(task, { photoKeys: draft.photoKeys, note });
-      props.onReported();
-    } catch (error) {
-      setSaveError(error);
-    }
+    if (photoKeys.length === 0) return;
+    await commands.reportTaskDone(task, { photoKeys, note }).then(onReported, setSaveError);
   }
 
-  const submitButton = (
-    <Button
-      label={t('report.submit')}
-      icon="send-outline"
-      variant={hasPhoto ? 'filled' : 'muted'}
-      disabled={editor.isCapturing}
-      onPress={submitReport}
-    />
-  );
+  const { draft } = editor;
+  if (!draft) return <Skeleton height={SKELETON_HEIGHT} />;
+  const hasPhoto = draft.photoKeys.length > 0;
   return (
-    <Sheet title={t('report.title')} footer={submitButton} onClose={props.onClose}>
-      <Text color="textSecondary">{t('report.hint')}</Text>
+    <>
       <PhotoGrid
         photos={toPhotos(draft.photoKeys)}
         title={task.pointLabel}
+        isAdding={editor.isCapturing}
         onAdd={editor.takePhoto}
         onRemove={editor.removePhoto}
       />
@@ -67,6 +57,24 @@ export function ReportDoneSheet(props: ReportDoneSheetProps): ReactElement {
         onChangeText={editor.setNote}
       />
       <ErrorBanner error={saveError} />
+      <Button
+        label={t('report.submit')}
+        icon="send-outline"
+        variant={hasPhoto ? 'filled' : 'muted'}
+        disabled={editor.isCapturing}
+        onPress={() => submitReport(draft)}
+      />
+    </>
+  );
+}
+
+/** Closing the sheet keeps the draft, so it needs no confirmation. */
+export function ReportDoneSheet(props: ReportDoneSheetProps): ReactElement {
+  const { t } = useTranslation('tasks');
+  return (
+    <Sheet title={t('report.title')} onClose={props.onClose}>
+      <Text color="textSecondary">{t('report.hint')}</Text>
+      <ReportForm {...props} />
     </Sheet>
   );
 }

@@ -1,52 +1,56 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { Chip, ChipRow, FormSheet, useAppForm, validateWith } from '../../components';
+import { ErrorBanner, Sheet, useAppForm, validateWith, z } from '../../components';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
-import { useErrorMessage } from '../../i18n';
+import { SuggestionChips } from '../inspection/SuggestionChips';
 
 const SUGGESTIONS = ['stillDirty', 'unclearPhoto', 'wrongSpot'] as const;
 
+/** `onChange` and `onReturn` reject when their write fails. */
 interface ReturnSheetProps {
-  /** Rejects when the return could not be stored. */
+  initialReason: string;
+  onChange: (reason: string) => Promise<void>;
   onReturn: (reason: string) => Promise<void>;
   onClose: () => void;
 }
 
-export function ReturnSheet({ onReturn, onClose }: ReturnSheetProps): ReactElement {
+/** Closing the sheet keeps the draft, so it needs no confirmation. */
+export function ReturnSheet(props: ReturnSheetProps): ReactElement {
   const { t } = useTranslation('tasks');
-  const getErrorMessage = useErrorMessage();
-  const [saveError, setSaveError] = useState<string | null>(null);
+  const [defaultValues] = useState({ reason: props.initialReason });
+  const [saveError, setSaveError] = useState<unknown>(null);
   const reason = z.string().trim().min(1, t('review.reasonRequired')).max(MAX_NOTE_LENGTH);
   const form = useAppForm({
-    defaultValues: { reason: '' },
+    defaultValues,
     ...validateWith(z.object({ reason })),
-    onSubmit: ({ value }) =>
-      onReturn(value.reason.trim()).catch((error) => setSaveError(getErrorMessage(error))),
+    listeners: {
+      onChange: ({ formApi }) =>
+        void props.onChange(formApi.state.values.reason).catch(setSaveError),
+    },
+    onSubmit: ({ value }) => props.onReturn(value.reason).catch(setSaveError),
   });
 
-  function appendReason(text: string): void {
-    form.setFieldValue('reason', (current) => [current.trim(), text].filter(Boolean).join(', '));
-  }
-
+  const footer = (
+    <form.AppForm>
+      <form.SubmitButton icon="undo-variant" label={t('review.returnTitle')} />
+    </form.AppForm>
+  );
   return (
-    <FormSheet
-      form={form}
-      title={t('review.returnTitle')}
-      submitLabel={t('review.returnTitle')}
-      error={saveError}
-      onClose={onClose}
-    >
-      <ChipRow>
-        {SUGGESTIONS.map((name) => {
-          const label = t(`review.suggestion.${name}`);
-          return <Chip key={name} label={label} onPress={() => appendReason(label)} />;
-        })}
-      </ChipRow>
+    <Sheet title={t('review.returnTitle')} footer={footer} onClose={props.onClose}>
       <form.AppField name="reason">
-        {(field) => <field.Text label={t('review.reason')} multiline />}
+        {(field) => (
+          <>
+            <SuggestionChips
+              suggestions={SUGGESTIONS.map((name) => t(`review.suggestion.${name}`))}
+              note={field.state.value}
+              onChange={field.handleChange}
+            />
+            <field.Text label={t('review.reason')} maxLength={MAX_NOTE_LENGTH} multiline />
+          </>
+        )}
       </form.AppField>
-    </FormSheet>
+      <ErrorBanner error={saveError} />
+    </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import type { Task } from '../../api/types';
 import { Button, Row, useToast } from '../../components';
-import { useCommands } from '../../hooks/useCommands';
+import { useReview } from '../../hooks/tasks/useReview';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { useErrorMessage } from '../../i18n';
 import { ReturnSheet } from './ReturnSheet';
@@ -14,13 +14,15 @@ const MIN_WIDTH_FOR_ICONS = 360;
 
 interface ReviewActionsProps {
   task: Task;
+  /** True between the review and the next task. */
+  isReviewed: boolean;
   onReviewed: () => void;
 }
 
 /** The manager's footer of a task in review. */
-export function ReviewActions({ task, onReviewed }: ReviewActionsProps): ReactElement {
+export function ReviewActions({ task, isReviewed, onReviewed }: ReviewActionsProps): ReactElement {
   const { t } = useTranslation('tasks');
-  const commands = useCommands();
+  const review = useReview(task);
   const guardWrite = useWriteGuard();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
@@ -31,7 +33,7 @@ export function ReviewActions({ task, onReviewed }: ReviewActionsProps): ReactEl
 
   async function approveTask(): Promise<void> {
     try {
-      await commands.approveTask(task);
+      await review.approveTask();
       showToast({ message: t('review.approved', { label }), tone: 'success' });
       onReviewed();
     } catch (error) {
@@ -40,7 +42,8 @@ export function ReviewActions({ task, onReviewed }: ReviewActionsProps): ReactEl
   }
 
   async function returnTask(reason: string): Promise<void> {
-    await commands.returnTask(task, reason);
+    await review.returnTask(reason);
+    setIsReturning(false);
     showToast({ message: t('review.returned', { label }) });
     onReviewed();
   }
@@ -52,6 +55,7 @@ export function ReviewActions({ task, onReviewed }: ReviewActionsProps): ReactEl
         variant="outlined"
         icon={hasIcons ? 'undo-variant' : undefined}
         label={t('review.return')}
+        disabled={isReviewed}
         onPress={guardWrite(() => setIsReturning(true))}
       />
       <Button
@@ -59,9 +63,17 @@ export function ReviewActions({ task, onReviewed }: ReviewActionsProps): ReactEl
         tone="success"
         icon={hasIcons ? 'check' : undefined}
         label={t('review.approve')}
+        disabled={isReviewed}
         onPress={guardWrite(approveTask)}
       />
-      {isReturning && <ReturnSheet onReturn={returnTask} onClose={() => setIsReturning(false)} />}
+      {isReturning && review.draftReason !== undefined && (
+        <ReturnSheet
+          initialReason={review.draftReason}
+          onChange={review.saveDraftReason}
+          onReturn={returnTask}
+          onClose={() => setIsReturning(false)}
+        />
+      )}
     </Row>
   );
 }

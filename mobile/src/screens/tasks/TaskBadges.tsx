@@ -73,6 +73,9 @@ export function TaskBadges({ task, showsPunctuality = false }: TaskBadgesProps):
       {isUnfinished && task.foremanId === null && (
         <Badge label={t('filter.unassigned')} icon="account-alert-outline" tone="warning" />
       )}
+      {isUnfinished && task.hasDraft && (
+        <Badge label={t('status.draft')} icon="pencil-outline" tone="warning" />
+      )}
       {task.isPending && <NotSyncedBadge />}
     </Row>
   );

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Column, EmptyState, FilterChips, SearchField } from '../../components';
-import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import type { TaskFilter, TaskSummary } from '../../domain/taskList';
 import { useMember } from '../../hooks/useMember';
-import { TrialBanner } from '../settings/TrialBanner';
+import { StatusBanners } from '../overview/StatusBanners';
 import { OlderTasksFooter } from './OlderTasksFooter';
 import type { TasksTabParams } from './routes';
 import { TaskList } from './TaskList';
@@ -63,8 +62,7 @@ export function TaskBrowser(props: TaskBrowserProps): ReactElement {
   }));
   const header = (
     <Column>
-      <TrialBanner />
-      <OfflineBanner />
+      {search === '' && <StatusBanners />}
       {areaId ? (
         <AreaBanner
           areaName={unfinishedTasks.find((task) => task.areaId === areaId)?.areaName}

@@ -47,11 +47,13 @@ function TaskMenu({ task }: { task: Task }): ReactElement {
 export function TaskDetail({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation('tasks');
   const isManager = useMember().role !== 'foreman';
-  const { number, total, advance } = useReviewFlow(task.id);
+  const { number, total, isAdvancing, advance } = useReviewFlow(task.id);
   const isReviewable = isManager && task.status === 'inReview';
 
   function renderFooter(): ReactElement | null {
-    if (isReviewable) return <ReviewActions task={task} onReviewed={advance} />;
+    if (isReviewable || isAdvancing) {
+      return <ReviewActions task={task} isReviewed={isAdvancing} onReviewed={advance} />;
+    }
     if (!needsRework(task)) return null;
     return isManager ? <AssignAction task={task} /> : <ReportAction task={task} />;
   }

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../../../../test/render';
+import { pressButton } from '../../../../test/server/checklistFixture';
 import { buildForeman, buildTask } from '../../../../test/server/rows';
 import type { Task } from '../../api/types';
 
@@ -19,10 +20,6 @@ function buildReported(overrides?: Partial<Task>) {
 
 function renderTasks(...tasks: Task[]) {
   return renderApp({ ...TASK_ROUTE, rows: { tasks, members: [buildForeman()] } });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a task in review shows the photos from before and after', async () => {
@@ -101,6 +98,29 @@ test('a suggested reason is added to the typed one', async () => {
       { type: 'returnTask', reason: 'Drain, Still not clean' },
     ]),
   );
+});
+
+test('a typed reason is back after a restart', async () => {
+  const { restart } = await renderTasks(buildReported());
+  await pressButton('Return');
+  fireEvent.changeText(await screen.findByLabelText('Reason'), 'Drain');
+  await pressButton('Close');
+
+  await restart();
+  await pressButton('Return');
+
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Drain');
+});
+
+test('a returned task offers no other action under a second tap', async () => {
+  await renderTasks(buildReported());
+  await pressButton('Return');
+  await pressButton('Still not clean');
+
+  await pressButton('Return task');
+
+  expect(await screen.findByRole('button', { name: 'Approve', disabled: true })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Reassign' })).toBeNull();
 });
 
 test('a foreman cannot review their own report', async () => {

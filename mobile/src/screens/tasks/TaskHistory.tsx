@@ -37,7 +37,7 @@ function HistoryEntry({ entry, task }: { entry: Entry; task: Task }): ReactEleme
   const isReturnedAttempt =
     kind === 'reported' && (needsRework(task) || photoKeys[0] !== task.donePhotoKeys[0]);
   return (
-    <Row gap={spacing.md} align="stretch">
+    <Row role="listitem" gap={spacing.md} align="stretch">
       <Column gap={spacing.xs} align="center">
         <View style={[styles.dot, { backgroundColor: colors[DOT_COLORS[kind]] }]} />
         {kind !== 'found' && <View style={[styles.line, { backgroundColor: colors.divider }]} />}

@@ -12,6 +12,8 @@ interface ReviewFlow {
   /** The task's one-based position in the review queue, or 0 when it is not in review. */
   number: number;
   total: number;
+  /** True from `advance` until the next task opens. */
+  isAdvancing: boolean;
   /** Opens the next task in review, or leaves the screen after the last. */
   advance: () => void;
 }
@@ -35,6 +37,7 @@ export function useReviewFlow(taskId: string): ReviewFlow {
   return {
     number: queue.indexOf(taskId) + 1,
     total: queue.length,
+    isAdvancing: destination !== null,
     advance: () => setDestination({ taskId: findNextTaskId(queue, taskId) }),
   };
 }

@@ -1,9 +1,11 @@
 import { groupByProperty, type TaskSummary } from '../../domain/taskList';
 import type { Reader } from '../database';
+import { getReworkDraftKey } from '../drafts';
 
 const SELECT_SUMMARIES = `
   SELECT id, propertyId, areaId, propertyName, areaName, pointLabel, note, photoKeys, photoMarks,
-    foremanId, status, dueDate, doneAt, donePhotoKeys, returnReason, approvedAt, isPending
+    foremanId, status, dueDate, doneAt, donePhotoKeys, returnReason, approvedAt, isPending,
+    EXISTS (SELECT 1 FROM drafts WHERE key = '${getReworkDraftKey('')}' || tasks.id) AS hasDraft
   FROM tasks`;
 const URGENCY_ORDER = 'ORDER BY dueDate, createdAt, foundAt, id';
 
