@@ -21,15 +21,16 @@ export interface OverviewProperty {
   hasAreas: boolean;
 }
 
+/** An inspection in progress, or an area that has only defect drafts so far. */
 export interface UnfinishedInspection {
-  id: string;
   areaId: string;
   areaName: string;
   propertyName: string;
-  inspectorId: string;
-  inspectorName: string;
+  /** The inspector, unless that is the signed-in member. */
+  colleagueName: string | null;
   pointCount: number;
   ratedCount: number;
+  draftCount: number;
   isPending: boolean;
 }
 
@@ -39,6 +40,8 @@ export interface Overview {
   /** In each property's own order. */
   uninspectedAreas: UninspectedArea[];
   unfinishedInspections: UnfinishedInspection[];
+  /** Completed inspections that have not synced. */
+  unsentCount: number;
   /** Active areas with points, and how many of them were inspected this month. */
   areaCount: number;
   inspectedCount: number;

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { MAX_PHOTO_COUNT } from '../../domain/limits';
 import type { Photo } from '../../domain/photos';
@@ -13,6 +13,7 @@ import type { PressHandler } from '../useExclusivePress';
 import { MarkedPhoto } from './MarkedPhoto';
 import { PhotoGallery } from './PhotoGallery';
 
+const CAMERA_ICON_SIZE = 28;
 const CORNER_ICON_DIAMETER = 26;
 
 interface PhotoGridProps {
@@ -21,6 +22,8 @@ interface PhotoGridProps {
   title?: string;
   /** Shows the camera tile while there is room for another photo. */
   onAdd?: PressHandler;
+  /** Shows progress on the camera tile. */
+  isAdding?: boolean;
   onRemove?: (key: string) => unknown;
   /** Replaces the gallery with an editor, and shows a pencil on each photo. */
   onEdit?: (key: string) => void;
@@ -35,7 +38,13 @@ function CornerIcon({ name }: { name: IconName }): ReactElement {
   );
 }
 
-function AddPhotoTile(props: { photoCount: number; onPress: PressHandler }): ReactElement {
+interface AddPhotoTileProps {
+  photoCount: number;
+  isBusy: boolean;
+  onPress: PressHandler;
+}
+
+function AddPhotoTile(props: AddPhotoTileProps): ReactElement {
   const { t } = useTranslation('photos');
   const { colors } = useAppTheme();
   const isFirst = props.photoCount === 0;
@@ -44,10 +53,15 @@ function AddPhotoTile(props: { photoCount: number; onPress: PressHandler }): Rea
     <View style={[styles.cell, isFirst && styles.wideCell]}>
       <Touchable
         aria-label={`${t('add')}, ${count}`}
+        aria-busy={props.isBusy}
         onPress={props.onPress}
         style={[styles.tile, styles.addTile, { backgroundColor: colors.primaryTint }]}
       >
-        <Icon name="camera-outline" size={28} color="primary" />
+        {props.isBusy ? (
+          <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />
+        ) : (
+          <Icon name="camera-outline" size={CAMERA_ICON_SIZE} color="primary" />
+        )}
         <Text variant="badge" color="primary" align="center" maxFontSizeMultiplier={1.1}>
           {t('add')}
         </Text>
@@ -64,6 +78,7 @@ export function PhotoGrid({
   photos,
   title,
   onAdd,
+  isAdding = false,
   onRemove,
   onEdit,
 }: PhotoGridProps): ReactElement {
@@ -108,7 +123,7 @@ export function PhotoGrid({
         );
       })}
       {onAdd && photos.length < MAX_PHOTO_COUNT && (
-        <AddPhotoTile photoCount={photos.length} onPress={onAdd} />
+        <AddPhotoTile photoCount={photos.length} isBusy={isAdding} onPress={onAdd} />
       )}
       {galleryIndex !== null && (
         <PhotoGallery
@@ -127,7 +142,8 @@ const styles = StyleSheet.create({
   cell: { aspectRatio: 1, padding: spacing.xs, width: '33.33%' },
   wideCell: { aspectRatio: 3, width: '100%' },
   tile: { borderRadius: radius.control, flex: 1 },
-  addTile: { alignItems: 'center', justifyContent: 'center' },
+  addTile: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.sm },
+  spinner: { height: CAMERA_ICON_SIZE },
   cornerIcon: {
     alignItems: 'center',
     borderRadius: CORNER_ICON_DIAMETER / 2,

@@ -10,7 +10,7 @@ interface CameraPermission {
   request: () => Promise<void>;
 }
 
-/** Asks for the camera on mount, and again when the user returns from the system settings. */
+/** Asks for the camera on mount, and notices a grant that was made in the system settings. */
 export function useCameraPermission(): CameraPermission {
   const { camera } = useAdapters();
   const [status, setStatus] = useState<PermissionStatus>();
@@ -22,13 +22,12 @@ export function useCameraPermission(): CameraPermission {
   useEffect(() => void request(), [request]);
 
   useEffect(() => {
-    // Android's prompt changes the app state itself, so a status that prompts would loop.
-    if (status !== 'blocked') return;
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void request();
+    // On Android every request changes the app state itself, so requesting here would loop.
+    const subscription = AppState.addEventListener('change', async (state) => {
+      if (state === 'active' && (await camera.hasPermission())) setStatus('granted');
     });
     return () => subscription.remove();
-  }, [request, status]);
+  }, [camera]);
 
   return { status, request };
 }

@@ -1,3 +1,4 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
 import type { Mark } from '../../api/types';
@@ -26,7 +27,7 @@ export type StoredPhotoDraft = PhotoDraft & { returnTo: DraftRoute };
 export type CaptureProblem = 'permission' | 'photo' | 'storage';
 
 export interface PhotoDraftEditor {
-  /** Undefined until the stored draft has been read. */
+  /** Undefined until the stored draft has been read, and has the photo of an earlier editor. */
   draft: PhotoDraft | undefined;
   /** Whether there is anything for `discard` to delete. */
   hasDraft: boolean;
@@ -56,7 +57,6 @@ export function usePhotoDraft(draftKey: string, options: PhotoDraftOptions): Pho
   const [edited, setEdited] = useState<PhotoDraft | null>(null);
   // Includes the edits that were made while a photo was being processed.
   const editedRef = useRef(edited);
-  const [isCapturing, setIsCapturing] = useState(false);
   const [problem, setProblem] = useState<CaptureProblem | null>(null);
 
   const getLatest = (): PhotoDraft => editedRef.current ?? stored.data ?? initial;
@@ -83,22 +83,32 @@ export function usePhotoDraft(draftKey: string, options: PhotoDraftOptions): Pho
     return null;
   }
 
+  // A mutation outlives its sheet, which the user may close and open again during processing.
+  const mutationKey = ['capturePhoto', draftKey];
+  const isCapturing = useIsMutating({ mutationKey }) > 0;
+  const ownCapture = useMutation({
+    mutationKey,
+    mutationFn: async () => {
+      setProblem(null);
+      const captureProblem = await capture().catch(() => 'photo' as const);
+      // After a cancelled camera, this deletes a draft that was saved only for the capture.
+      await update(getLatest());
+      setProblem((storageProblem) => storageProblem ?? captureProblem);
+    },
+  });
+  const isLoading = stored.isPending || (isCapturing && ownCapture.isIdle);
+
   async function takePhoto(): Promise<void> {
-    if (isCapturing || getLatest().photoKeys.length >= MAX_PHOTO_COUNT) return;
-    setIsCapturing(true);
-    setProblem(null);
-    const captureProblem = await capture().catch(() => 'photo' as const);
-    // After a cancelled camera, this deletes a draft that was saved only for the capture.
-    await update(getLatest());
-    setProblem((storageProblem) => storageProblem ?? captureProblem);
-    setIsCapturing(false);
+    if (!isCapturing && getLatest().photoKeys.length < MAX_PHOTO_COUNT)
+      await ownCapture.mutateAsync();
   }
 
   return {
-    draft: stored.isPending ? undefined : (edited ?? stored.data ?? initial),
+    draft: isLoading ? undefined : (edited ?? stored.data ?? initial),
     hasDraft: edited ? !isSameDraft(edited, initial) : Boolean(stored.data),
     isCapturing,
-    problem,
+    // A retake would be ignored while the failed capture is still ending.
+    problem: isCapturing ? null : problem,
     setNote: (note) => void update({ ...getLatest(), note }),
     setMarks: (key, marks) => void update(setPhotoMarks(getLatest(), key, marks)),
     removePhoto: (key) => void update(removePhoto(getLatest(), key)),

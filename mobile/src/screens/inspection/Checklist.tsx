@@ -35,6 +35,7 @@ export function Checklist({ checklist, initialDefectPointId }: ChecklistProps): 
   const rateOk = useRateOk(area.id);
   const listRef = useRef<FlashListRef<ChecklistEntry>>(null);
   const [defectPointId, setDefectPointId] = useState(initialDefectPointId);
+  const [isFinishing, setIsFinishing] = useState(false);
   const [viewedEntry, setViewedEntry] = useState<ChecklistEntry | null>(null);
   const [highlightedPointId, setHighlightedPointId] = useState<string>();
 
@@ -64,6 +65,16 @@ export function Checklist({ checklist, initialDefectPointId }: ChecklistProps): 
     });
   }
 
+  function openBlockingDraft(entry: ChecklistEntry): void {
+    setIsFinishing(true);
+    openDefect(entry);
+  }
+
+  function closeDefect(): void {
+    setIsFinishing(false);
+    setDefectPointId(undefined);
+  }
+
   const subtitle =
     inspection && inspection.inspectorId !== member.id
       ? t('startedBy', { propertyName: area.propertyName, name: inspection.inspectorName })
@@ -78,7 +89,11 @@ export function Checklist({ checklist, initialDefectPointId }: ChecklistProps): 
     </Header>
   );
   const footer = (
-    <FinishButton checklist={checklist} onShowUnrated={scrollToEntry} onOpenDraft={openDefect} />
+    <FinishButton
+      checklist={checklist}
+      onShowUnrated={scrollToEntry}
+      onOpenDraft={openBlockingDraft}
+    />
   );
 
   return (
@@ -96,7 +111,8 @@ export function Checklist({ checklist, initialDefectPointId }: ChecklistProps): 
           key={defectEntry.pointId}
           area={area}
           entry={defectEntry}
-          onClose={() => setDefectPointId(undefined)}
+          notice={isFinishing ? t('defect.finishDraftFirst') : undefined}
+          onClose={closeDefect}
         />
       )}
       {viewedEntry?.previousDefect && (

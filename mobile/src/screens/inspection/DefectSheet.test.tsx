@@ -1,33 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FAKE_PHOTO } from '../../../../test/fakes/fakeAdapters';
 import {
   buildInspectionRows,
   createFillableDisk,
-  findToggle,
-  FLOOR,
   pressButton,
-  renderChecklist,
 } from '../../../../test/server/checklistFixture';
+import { addPhoto, renderSheet, typeNote } from '../../../../test/server/defectSheetFixture';
 import { buildPoint } from '../../../../test/server/rows';
-
-async function openSheet() {
-  fireEvent.press(await findToggle(FLOOR, 'Deficient'));
-  await screen.findByLabelText('Note');
-}
-
-async function renderSheet(rows?, options?) {
-  const app = await renderChecklist(rows, options);
-  await openSheet();
-  return app;
-}
-
-async function addPhoto(number) {
-  await pressButton(/^Add photo/);
-  await screen.findByLabelText(`Remove photo ${number}`);
-}
-
-const typeNote = (text) => fireEvent.changeText(screen.getByLabelText('Note'), text);
 
 async function saveAndGetChange(server) {
   await pressButton('Save defect');
@@ -145,67 +125,5 @@ describe('photos', () => {
 
     expect(await screen.findByText('1 of 5')).toBeOnTheScreen();
     expect(screen.queryByText('The photo was not added')).not.toBeOnTheScreen();
-  });
-});
-
-describe('draft', () => {
-  it('survives dismissal and a restart', async () => {
-    const { restart } = await renderSheet();
-    typeNote('Puddle');
-    await addPhoto(1);
-    await pressButton('Close');
-
-    await restart();
-    await pressButton(`${FLOOR}: Draft, not saved yet`);
-
-    expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Puddle');
-    expect(screen.getByText('1 of 5')).toBeOnTheScreen();
-  });
-
-  it('reopens with the pending photo after Android ended the app', async () => {
-    const { adapters, restart } = await renderSheet();
-    typeNote('Puddle');
-    adapters.camera.takePhoto.mockReturnValue(new Promise(() => {}));
-    adapters.camera.getPendingPhoto.mockResolvedValueOnce(FAKE_PHOTO);
-    await pressButton(/^Add photo/);
-    await waitFor(() => expect(adapters.camera.takePhoto).toHaveBeenCalled());
-
-    await restart();
-
-    expect(await screen.findByText('1 of 5')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Puddle');
-  });
-
-  it('is unchanged by a pull that rates the same point', async () => {
-    const { deliverRows } = await renderSheet();
-    typeNote('Pudd');
-
-    await deliverRows(buildInspectionRows([{ result: 'deficient', note: 'From another phone' }]));
-
-    await screen.findByText('From another phone', { includeHiddenElements: true });
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Pudd');
-  });
-
-  it('is deleted by "Discard"', async () => {
-    await renderSheet();
-    typeNote('Puddle');
-
-    await pressButton('Discard');
-    await screen.findByText('Discard your changes?');
-    fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
-
-    await findToggle(FLOOR, 'Deficient', false);
-    await waitFor(() => expect(screen.queryByText('Draft, not saved yet')).not.toBeOnTheScreen());
-  });
-
-  it('has to be resolved before the inspection is signed', async () => {
-    await renderSheet(buildInspectionRows([{}, {}, {}]));
-    typeNote('Puddle');
-    await pressButton('Close');
-    await screen.findByText('Draft, not saved yet');
-
-    await pressButton('Finish');
-
-    expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Puddle');
   });
 });

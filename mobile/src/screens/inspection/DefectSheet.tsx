@@ -32,6 +32,8 @@ const SKELETON_HEIGHT = 380;
 interface DefectSheetProps {
   area: Area;
   entry: ChecklistEntry;
+  /** Says why the sheet opened, when the user did not ask for it. */
+  notice?: string;
   onClose: () => void;
 }
 
@@ -63,8 +65,7 @@ function DefectForm({ area, entry, onClose }: DefectSheetProps): ReactElement {
 
   async function save(draft: PhotoDraft): Promise<void> {
     if (!hasEvidence(draft)) return setSaveError('evidence');
-    const { photoKeys, photoMarks } = draft;
-    const note = draft.note.trim() || null;
+    const { note, photoKeys, photoMarks } = draft;
     if (await ratePoint({ pointId, result: 'deficient', note, photoKeys, photoMarks })) onClose();
     else setSaveError('storage');
   }
@@ -85,6 +86,7 @@ function DefectForm({ area, entry, onClose }: DefectSheetProps): ReactElement {
     <>
       <PhotoGrid
         photos={photos}
+        isAdding={editor.isCapturing}
         onAdd={editor.takePhoto}
         onRemove={editor.removePhoto}
         onEdit={setMarkedPhotoKey}
@@ -144,6 +146,7 @@ export function DefectSheet(props: DefectSheetProps): ReactElement {
       header={<Badge icon="close" tone="error" label={t('result.deficient')} />}
       onClose={props.onClose}
     >
+      {props.notice ? <Banner tone="warning" message={props.notice} /> : null}
       <DefectForm {...props} />
     </Sheet>
   );

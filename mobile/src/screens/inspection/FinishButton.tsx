@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, useToast } from '../../components';
+import { Button } from '../../components';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import type { AreaChecklist, ChecklistEntry } from '../../storage/queries/inspection';
 
@@ -22,7 +22,6 @@ export function FinishButton({
   const { t } = useTranslation('inspection');
   const navigation = useNavigation();
   const guard = useWriteGuard();
-  const showToast = useToast();
   const unratedEntries = entries.filter(({ rating }) => !rating);
   const [firstUnrated] = unratedEntries;
 
@@ -30,7 +29,6 @@ export function FinishButton({
     const entryWithDraft = entries.find(({ hasDraft }) => hasDraft);
     if (entryWithDraft) {
       onOpenDraft(entryWithDraft);
-      showToast({ message: t('defect.finishDraftFirst') });
     } else if (inspection) {
       navigation.navigate('Signature', { inspectionId: inspection.id });
     }

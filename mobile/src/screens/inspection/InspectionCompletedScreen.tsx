@@ -5,6 +5,7 @@ import { Button, EmptyState, Header, QueryView, Screen, ScrollContent } from '..
 import { useLocalInspectionResult } from '../../hooks/inspection/useInspectionResult';
 import { useNextDueArea } from '../../hooks/inspection/useNextDueArea';
 import type { RootScreenProps } from '../../navigation/types';
+import { NoForemanBanner } from './NoForemanBanner';
 import { PendingNotice } from './PendingNotice';
 import { ResultSkeleton } from './ResultSkeleton';
 import { ResultSummary } from './ResultSummary';
@@ -53,6 +54,7 @@ export function InspectionCompletedScreen({
                 <ResultSummary result={result}>
                   {result.inspection.isPending && <PendingNotice />}
                 </ResultSummary>
+                <NoForemanBanner result={result} />
                 <SharePdfButton inspection={result.inspection} />
                 <Button
                   variant="outlined"

@@ -1,56 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Header, QueryView, Screen, ScrollContent } from '../../components';
-import {
-  useEndedInspection,
-  type EndedInspection,
-} from '../../hooks/inspection/useEndedInspection';
+import { EmptyState, Header, QueryView, Screen, ScrollContent } from '../../components';
+import { useEndedInspection } from '../../hooks/inspection/useEndedInspection';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import type { RootScreenProps } from '../../navigation/types';
-import { getAreaChecklist } from '../../storage/queries/inspection';
+import { getAreaChecklist, type AreaChecklist } from '../../storage/queries/inspection';
 import { Checklist } from './Checklist';
 import { ChecklistSkeleton } from './ChecklistSkeleton';
-
-type InspectionScreenProps = RootScreenProps<'Inspection'>;
-
-interface EndedNoticeProps extends Pick<InspectionScreenProps, 'navigation'> {
-  ended: EndedInspection;
-}
-
-function EndedNotice({
-  ended: { completed, dismiss },
-  navigation,
-}: EndedNoticeProps): ReactElement {
-  const { t } = useTranslation('inspection');
-  return (
-    <>
-      {completed ? (
-        <EmptyState
-          icon="clipboard-check-outline"
-          tone="success"
-          title={t('ended.completedTitle')}
-          message={t('ended.completedMessage', { name: completed.inspectorName })}
-          action={{
-            label: t('view'),
-            onPress: () => navigation.replace('InspectionDetail', { inspectionId: completed.id }),
-          }}
-        />
-      ) : (
-        <EmptyState
-          icon="clipboard-remove-outline"
-          tone="warning"
-          title={t('ended.discardedTitle')}
-          message={t('ended.discardedMessage')}
-        />
-      )}
-      <Button variant="outlined" label={t('ended.restart')} onPress={dismiss} />
-    </>
-  );
-}
+import { EndedNotice } from './EndedNotice';
 
 /** Shows an area's checklist. The inspection itself is created by the first rating. */
-export function InspectionScreen({ route, navigation }: InspectionScreenProps): ReactElement {
+export function InspectionScreen({
+  route,
+  navigation,
+}: RootScreenProps<'Inspection'>): ReactElement {
   const { areaId, defectPointId } = route.params;
   const { t } = useTranslation(['inspection', 'common']);
   const query = useLiveQuery(['areaChecklist', areaId], (reader) =>
@@ -64,8 +28,8 @@ export function InspectionScreen({ route, navigation }: InspectionScreenProps): 
     );
   }
 
-  function renderNotice(isAreaAvailable: boolean): ReactElement {
-    if (!isAreaAvailable) {
+  function renderNotice(checklist: AreaChecklist | null): ReactElement {
+    if (!checklist) {
       return (
         <EmptyState
           icon="map-marker-off-outline"
@@ -76,7 +40,7 @@ export function InspectionScreen({ route, navigation }: InspectionScreenProps): 
         />
       );
     }
-    if (ended) return <EndedNotice ended={ended} navigation={navigation} />;
+    if (ended) return <EndedNotice ended={ended} entries={checklist.entries} />;
     return (
       <EmptyState
         icon="format-list-checks"
@@ -95,7 +59,7 @@ export function InspectionScreen({ route, navigation }: InspectionScreenProps): 
   return (
     <Screen header={<Header title={area?.name ?? t('title')} subtitle={area?.propertyName} />}>
       <QueryView query={query} skeleton={<ChecklistSkeleton />}>
-        {(checklist) => <ScrollContent>{renderNotice(checklist !== null)}</ScrollContent>}
+        {(checklist) => <ScrollContent>{renderNotice(checklist)}</ScrollContent>}
       </QueryView>
     </Screen>
   );

@@ -2,13 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AreaKind } from '../../api/types';
-import { Chip, ChipRow } from '../../components';
-import { MAX_NOTE_LENGTH } from '../../domain/limits';
-import {
-  getNoteSuggestions,
-  includesSuggestion,
-  toggleSuggestion,
-} from '../../domain/noteSuggestions';
+import { getNoteSuggestions } from '../../domain/noteSuggestions';
+import { SuggestionChips } from './SuggestionChips';
 
 const COMMON_DEFECTS = {
   office: ['dust', 'stains', 'bin', 'fingerMarks', 'streaks', 'cobwebs'],
@@ -28,16 +23,6 @@ interface NoteChipsProps {
 export function NoteChips({ note, recentNotes, areaKind, onChange }: NoteChipsProps): ReactElement {
   const { t } = useTranslation('inspection');
   const commonDefects = COMMON_DEFECTS[areaKind].map((name) => t(`commonDefect.${name}`));
-  return (
-    <ChipRow>
-      {getNoteSuggestions(recentNotes, commonDefects).map((suggestion) => (
-        <Chip
-          key={suggestion}
-          label={suggestion}
-          selected={includesSuggestion(note, suggestion)}
-          onPress={() => onChange(toggleSuggestion(note, suggestion).slice(0, MAX_NOTE_LENGTH))}
-        />
-      ))}
-    </ChipRow>
-  );
+  const suggestions = getNoteSuggestions(recentNotes, commonDefects);
+  return <SuggestionChips suggestions={suggestions} note={note} onChange={onChange} />;
 }

@@ -27,9 +27,7 @@ function TaskLink({ task }: { task: Task }): ReactElement {
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
       style={styles.taskLink}
     >
-      <Column flex>
-        <TaskBadges task={task} />
-      </Column>
+      <TaskBadges task={task} />
       <Row gap={0}>
         <Text variant="label" color="primary">
           {t('detail.openTask')}
@@ -48,7 +46,11 @@ export function ResultRow({ label, rating, task }: RatedPoint): ReactElement {
     <Column gap={spacing.sm} style={styles.row}>
       <Row gap={spacing.md}>
         <Icon name={`${icon}-circle`} color={tone} />
-        <Text variant="bodyMedium" aria-label={`${label}: ${t(`result.${rating.result}`)}`}>
+        <Text
+          variant="bodyMedium"
+          aria-label={`${label}: ${t(`result.${rating.result}`)}`}
+          style={styles.label}
+        >
           {label}
         </Text>
       </Row>
@@ -68,12 +70,16 @@ export function ResultRow({ label, rating, task }: RatedPoint): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  label: { flex: 1 },
   taskLink: {
+    alignContent: 'center',
     alignItems: 'center',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.sm,
     justifyContent: 'space-between',
     marginVertical: -spacing.sm,
     minHeight: touchTarget.minimum,
+    paddingVertical: spacing.sm,
   },
 });

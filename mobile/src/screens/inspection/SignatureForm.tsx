@@ -1,9 +1,8 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { z } from 'zod';
 
-import { Screen, ScrollContent, useAppForm, useToast, validateWith } from '../../components';
+import { Screen, ScrollContent, useAppForm, useToast, validateWith, z } from '../../components';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import type { SignatureValues } from '../../hooks/inspection/useSignatures';
 import { useAdapters } from '../../providers/AdaptersProvider';
@@ -20,7 +19,7 @@ interface SignatureFormProps {
   children: ReactNode;
 }
 
-function useSignatureSchema(): z.ZodType<SignatureValues, SignatureValues> {
+function useSignatureSchema(): z.ZodType<SignatureValues> {
   const { t } = useTranslation('inspection');
   const signature = z.string().nullable();
   return z

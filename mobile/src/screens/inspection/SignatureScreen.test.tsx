@@ -6,7 +6,7 @@ import {
   pressButton,
   renderChecklist,
 } from '../../../../test/server/checklistFixture';
-import { buildArea, buildPoint, NOW } from '../../../../test/server/rows';
+import { buildArea, buildPoint, buildProperty, NOW } from '../../../../test/server/rows';
 
 const MANAGER_PAD = 'Your signature';
 const CONTACT_PAD = 'Signature of the on-site contact';
@@ -34,6 +34,18 @@ it('summarizes the result and the due date', async () => {
   expect(screen.getByText('2 satisfactory, 1 deficient')).toBeOnTheScreen();
   expect(screen.getByText('66.7%')).toBeOnTheScreen();
   expect(await screen.findByText('1 task, due Thursday 14 Jan')).toBeOnTheScreen();
+});
+
+it('no longer offers to undo "Rate the rest satisfactory"', async () => {
+  await renderChecklist();
+  await pressButton('More actions');
+  await pressButton('Rate the rest satisfactory');
+  await screen.findByText('Undo');
+
+  await pressButton('Finish');
+
+  await screen.findByLabelText(MANAGER_PAD);
+  expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
 });
 
 it("requires the manager's signature, also after it was cleared", async () => {
@@ -147,6 +159,28 @@ describe('confirmation', () => {
     await pressButton('Next: Stairwell A');
 
     expect(await screen.findByText('Steps swept')).toBeOnTheScreen();
+  });
+
+  it('warns that the tasks reach nobody when the property has no foreman', async () => {
+    await renderSignature({ properties: [buildProperty({ defaultForemanId: null })] });
+    sign(MANAGER_PAD);
+
+    await pressButton('Complete inspection');
+
+    expect(await screen.findByText('This property has no foreman')).toBeOnTheScreen();
+  });
+
+  it('leaves an unsynced inspection visible on the overview', async () => {
+    const { server } = await renderSignature();
+    server.isReachable = false;
+    sign(MANAGER_PAD);
+    await pressButton('Complete inspection');
+
+    await pressButton('Done');
+
+    expect(
+      await screen.findByRole('button', { name: /^1 inspection completed/ }),
+    ).toHaveTextContent(/Not synced/);
   });
 
   it('disables the PDF until the inspection has synced', async () => {

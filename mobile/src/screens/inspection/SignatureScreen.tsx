@@ -64,7 +64,15 @@ function Signing({ shown, current, navigation }: SigningProps): ReactElement {
     />
   );
 
-  if (!signatures.initialValues) return <Screen header={header} />;
+  if (!signatures.initialValues) {
+    return (
+      <Screen header={header}>
+        <ScrollContent>
+          <ResultSkeleton />
+        </ScrollContent>
+      </Screen>
+    );
+  }
   return (
     <SignatureForm
       header={header}

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconRow, ListGroup, ScrollContent } from '../../components';
-import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { useMember } from '../../hooks/useMember';
 import { useSyncNow } from '../../hooks/useSyncNow';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { TrialBanner } from '../settings/TrialBanner';
+import { StatusBanners } from './StatusBanners';
 
 const NEXT_STEPS = [
   { name: 'areas', icon: 'format-list-checks' },
@@ -52,8 +51,7 @@ export function EmptyCompany(): ReactElement {
   const isAdmin = useMember().role === 'admin';
   return (
     <ScrollContent onRefresh={syncNow}>
-      <TrialBanner />
-      <OfflineBanner />
+      <StatusBanners />
       {isAdmin ? (
         <FirstPropertyPrompt />
       ) : (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Column, HeaderBand, ProgressRing, Row, Text } from '../../components';
 import { SyncButton } from '../../components/sync/SyncButton';
@@ -10,6 +11,7 @@ import { useToday } from '../../hooks/useToday';
 import { useTrial } from '../../hooks/useTrial';
 import { useFormat } from '../../i18n';
 import { spacing } from '../../theme';
+import { useTrialLabel } from '../settings/useTrialLabel';
 import { ScanButton } from './ScanButton';
 
 function getDayPeriod(time: string): 'morning' | 'day' | 'evening' {
@@ -32,7 +34,7 @@ function MonthProgress({ overview }: { overview: Overview }): ReactElement {
     complianceRate !== null && t('progress.rate', { rate: format.rate(complianceRate) }),
   ];
   return (
-    <Row gap={spacing.lg}>
+    <Row gap={spacing.md}>
       <ProgressRing
         onHeader
         progress={inspectedCount / areaCount}
@@ -53,18 +55,33 @@ function MonthProgress({ overview }: { overview: Overview }): ReactElement {
   );
 }
 
+/** Keeps the band at its final height while the overview loads. */
+function MonthProgressSkeleton(): ReactElement {
+  return (
+    <View aria-hidden>
+      <ProgressRing onHeader progress={0} label="" />
+    </View>
+  );
+}
+
 interface OverviewHeaderProps {
+  isLoading: boolean;
   overview: Overview | undefined;
   /** Hides the month's progress, to leave room above the keyboard. */
   isCompact: boolean;
 }
 
-export function OverviewHeader({ overview, isCompact }: OverviewHeaderProps): ReactElement {
+export function OverviewHeader({
+  overview,
+  isLoading,
+  isCompact,
+}: OverviewHeaderProps): ReactElement {
   const { t } = useTranslation('overview');
   const format = useFormat();
   const { clock } = useLocalStore();
   const today = useToday();
-  const trial = useTrial();
+  const isTrial = useTrial().status === 'trial';
+  const trialLabel = useTrialLabel();
   const isEmpty = overview?.properties.length === 0;
   const actions = (
     <>
@@ -74,12 +91,11 @@ export function OverviewHeader({ overview, isCompact }: OverviewHeaderProps): Re
   );
   return (
     <HeaderBand
-      eyebrow={
-        trial.status === 'trial' ? t('trial', { count: trial.daysLeft }) : format.fullDate(today)
-      }
+      eyebrow={isTrial ? trialLabel : format.fullDate(today)}
       title={isEmpty ? t('welcome') : t(`greeting.${getDayPeriod(getBerlinTime(clock.now()))}`)}
       actions={actions}
     >
+      {isLoading && <MonthProgressSkeleton />}
       {overview && overview.areaCount > 0 && !isCompact && <MonthProgress overview={overview} />}
     </HeaderBand>
   );

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, EmptyState, List, SearchField } from '../../components';
-import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import type { Overview } from '../../domain/overview';
 import { useSyncNow } from '../../hooks/useSyncNow';
 import { spacing } from '../../theme';
-import { TrialBanner } from '../settings/TrialBanner';
 import { buildOverviewItems, type OverviewItem } from './overviewItems';
 import { OverviewRow } from './OverviewRow';
+import { StatusBanners } from './StatusBanners';
 import { TaskTiles } from './TaskTiles';
 
 const SEARCH_THRESHOLD = 15;
@@ -52,10 +51,10 @@ export function OverviewList({
   const syncNow = useSyncNow();
   const items = useMemo(() => buildOverviewItems(overview, search), [overview, search]);
   const isSearching = search !== '';
+  const isAllInspected = !isSearching && items.every(({ type }) => type === 'unsent');
   const header = (
-    <Column style={items[0]?.type === 'inspection' && styles.spaced}>
-      {!isSearching && <TrialBanner />}
-      {!isSearching && <OfflineBanner />}
+    <Column style={items[0] && items[0].type !== 'property' && styles.spaced}>
+      {!isSearching && <StatusBanners />}
       {!isSearching && <TaskTiles />}
       {(isSearching || overview.uninspectedAreas.length > SEARCH_THRESHOLD) && (
         <SearchField value={search} onChangeText={onSearchChange} placeholder={t('search')} />
@@ -72,10 +71,9 @@ export function OverviewList({
       ListEmptyComponent={
         isSearching ? (
           <EmptyState icon="magnify" title={t('common:noResults')} message={t('searchHint')} />
-        ) : (
-          <AllInspected />
-        )
+        ) : null
       }
+      ListFooterComponent={isAllInspected ? <AllInspected /> : null}
       onRefresh={syncNow}
     />
   );

@@ -1,42 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AreaKindIcon, GroupItem, IconTile, ListRow, SectionHeader } from '../../components';
-import { NotSyncedBadge } from '../../components/sync/NotSyncedBadge';
 import { computeComplianceRate } from '../../domain/compliance';
-import type { UnfinishedInspection, UninspectedArea } from '../../domain/overview';
-import { useMember } from '../../hooks/useMember';
+import type { UninspectedArea } from '../../domain/overview';
 import { useFormat } from '../../i18n';
-import { spacing } from '../../theme';
+import { InspectionRow, UnsentInspectionsRow } from './inspectionRows';
 import type { OverviewItem } from './overviewItems';
-
-function InspectionRow({ inspection }: { inspection: UnfinishedInspection }): ReactElement {
-  const { t } = useTranslation('overview');
-  const navigation = useNavigation();
-  const { areaId, areaName, ratedCount, pointCount } = inspection;
-  const isOwn = useMember().id === inspection.inspectorId;
-  const details = [
-    inspection.propertyName,
-    t('inspection.rated', { ratedCount, pointCount }),
-    !isOwn && inspection.inspectorName,
-  ];
-  return (
-    <ListRow
-      title={t('inspection.continue', { areaName })}
-      subtitle={details.filter(Boolean).join(' · ')}
-      leading={<IconTile icon="play-outline" />}
-      onPress={() => navigation.navigate('Inspection', { areaId })}
-    >
-      {inspection.isPending && (
-        <View style={styles.badge}>
-          <NotSyncedBadge />
-        </View>
-      )}
-    </ListRow>
-  );
-}
 
 function AreaRow({ area }: { area: UninspectedArea }): ReactElement {
   const { t } = useTranslation('overview');
@@ -77,6 +48,12 @@ export function OverviewRow({ item }: { item: OverviewItem }): ReactElement {
           <InspectionRow inspection={item.inspection} />
         </GroupItem>
       );
+    case 'unsent':
+      return (
+        <GroupItem position={item.position}>
+          <UnsentInspectionsRow count={item.count} />
+        </GroupItem>
+      );
     case 'property':
       return (
         <SectionHeader
@@ -103,5 +80,3 @@ export function OverviewRow({ item }: { item: OverviewItem }): ReactElement {
       );
   }
 }
-
-const styles = StyleSheet.create({ badge: { paddingTop: spacing.xs } });

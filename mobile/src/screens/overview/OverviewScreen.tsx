@@ -24,7 +24,15 @@ export function OverviewScreen(): ReactElement {
   const query = useOverview();
   const [search, setSearch] = useState('');
   return (
-    <Screen header={<OverviewHeader overview={query.data} isCompact={search !== ''} />}>
+    <Screen
+      header={
+        <OverviewHeader
+          overview={query.data}
+          isLoading={query.isPending}
+          isCompact={search !== ''}
+        />
+      }
+    >
       <QueryView query={query} skeleton={<OverviewSkeleton />}>
         {(overview) =>
           overview.properties.length === 0 ? (

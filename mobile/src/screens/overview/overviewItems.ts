@@ -9,6 +9,7 @@ import {
 
 export type OverviewItem = { key: string } & (
   | { type: 'inspection'; inspection: UnfinishedInspection; position: GroupPosition }
+  | { type: 'unsent'; count: number; position: GroupPosition }
   | { type: 'property'; name: string; dueCount: number }
   | { type: 'area'; area: UninspectedArea; position: GroupPosition }
   | { type: 'noAreas'; propertyId: string }
@@ -30,18 +31,29 @@ function buildPropertyItems({ property, areas }: PropertyWork, search: string): 
   return [{ type: 'property', key: property.id, name: property.name, dueCount }, ...rows];
 }
 
-/** Flattens the overview into the items of one virtualized list. */
-export function buildOverviewItems(overview: Overview, search: string): OverviewItem[] {
+function buildInspectionItems(overview: Overview, search: string): OverviewItem[] {
   const inspections = overview.unfinishedInspections.filter(({ propertyName, areaName }) =>
     matchesSearch(search, propertyName, areaName),
   );
+  const hasUnsentItem = overview.unsentCount > 0 && search === '';
+  const itemCount = inspections.length + (hasUnsentItem ? 1 : 0);
+  const items = inspections.map<OverviewItem>((inspection, index) => ({
+    type: 'inspection',
+    key: `${inspection.areaId}:inspection`,
+    inspection,
+    position: getGroupPosition(index, itemCount),
+  }));
+  if (hasUnsentItem) {
+    const position = getGroupPosition(itemCount - 1, itemCount);
+    items.push({ type: 'unsent', key: 'unsent', count: overview.unsentCount, position });
+  }
+  return items;
+}
+
+/** Flattens the overview into the items of one virtualized list. */
+export function buildOverviewItems(overview: Overview, search: string): OverviewItem[] {
   return [
-    ...inspections.map<OverviewItem>((inspection, index) => ({
-      type: 'inspection',
-      key: inspection.id,
-      inspection,
-      position: getGroupPosition(index, inspections.length),
-    })),
+    ...buildInspectionItems(overview, search),
     ...groupAreasByProperty(overview).flatMap((work) => buildPropertyItems(work, search)),
   ];
 }

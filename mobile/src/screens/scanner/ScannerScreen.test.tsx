@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { AppState, Linking } from 'react-native';
 
 import { renderApp } from '../../../../test/render';
 import { FLOOR, pressButton } from '../../../../test/server/checklistFixture';
@@ -26,7 +26,7 @@ async function renderScanner(options = {}) {
   return app;
 }
 
-const scan = async (text) => fireEvent(await screen.findByTestId('scanner'), 'scan', text);
+const scan = async (text) => fireEventAsync(await screen.findByTestId('scanner'), 'scan', text);
 
 it("opens the area's inspection once, offline", async () => {
   const { server, adapters } = await renderScanner();
@@ -74,6 +74,20 @@ it('links to the settings when the camera is blocked', async () => {
   await pressButton('Open settings');
 
   expect(adapters.camera.openSettings).toHaveBeenCalled();
+});
+
+it('starts scanning without a second request after a grant in the settings', async () => {
+  const { adapters } = await renderScanner({
+    prepare: ({ adapters }) => adapters.camera.requestPermission.mockResolvedValue('blocked'),
+  });
+  await screen.findByText('Open settings');
+  adapters.camera.hasPermission.mockResolvedValue(true);
+
+  const [, handleStateChange] = AppState.addEventListener.mock.lastCall;
+  await act(() => handleStateChange('active'));
+
+  expect(await screen.findByTestId('scanner')).toBeOnTheScreen();
+  expect(adapters.camera.requestPermission).toHaveBeenCalledTimes(1);
 });
 
 it('asks again after a denial', async () => {

@@ -7,6 +7,7 @@ import type {
   UninspectedArea,
 } from '../../domain/overview';
 import type { Reader } from '../database';
+import { getDefectDraftKey } from '../drafts';
 import { listHolidayDates } from './common';
 
 interface AreaCoverage {
@@ -52,21 +53,42 @@ async function getAreaCoverage(reader: Reader, monthStart: string): Promise<Area
   return coverage!;
 }
 
-/** The inspections of `memberId` come first. */
+/** Includes areas that have only a defect draft. The work of `memberId` comes first. */
 function listUnfinishedInspections(
   reader: Reader,
   memberId: string,
 ): Promise<UnfinishedInspection[]> {
   return reader.getAll(
-    `SELECT inspections.id, areaId, areas.name AS areaName, properties.name AS propertyName,
-       inspectorId, inspectorName, isPending, json_array_length(checklist) AS pointCount,
+    `WITH draftCounts AS (
+       SELECT areaId, count(*) AS draftCount
+       FROM drafts CROSS JOIN points ON points.id = replace(drafts.key, ?, '') AND points.active
+       GROUP BY areaId
+     ), startedAreas AS (
+       SELECT areaId FROM inspections WHERE status = 'inProgress'
+       UNION SELECT areaId FROM draftCounts
+     )
+     SELECT areas.id AS areaId, areas.name AS areaName, properties.name AS propertyName,
+       iif(inspectorId != ?, inspectorName, NULL) AS colleagueName,
+       ifnull(isPending, 0) AS isPending, ifnull(draftCount, 0) AS draftCount,
+       ifnull(json_array_length(checklist),
+         (SELECT count(*) FROM points WHERE areaId = areas.id AND points.active = 1)) AS pointCount,
        (SELECT count(*) FROM ratings WHERE inspectionId = inspections.id) AS ratedCount
-     FROM inspections
-     JOIN areas ON areas.id = areaId AND areas.active
-     JOIN properties ON properties.id = areas.propertyId AND properties.active
-     WHERE status = 'inProgress' ORDER BY inspectorId = ? DESC, updatedAt DESC`,
-    [memberId],
+     FROM startedAreas
+     CROSS JOIN areas ON areas.id = startedAreas.areaId AND areas.active
+     CROSS JOIN properties ON properties.id = areas.propertyId AND properties.active
+     LEFT JOIN draftCounts ON draftCounts.areaId = areas.id
+     LEFT JOIN inspections ON inspections.areaId = areas.id AND status = 'inProgress'
+     ORDER BY colleagueName IS NOT NULL, updatedAt DESC`,
+    [getDefectDraftKey(''), memberId],
   );
+}
+
+async function countUnsentInspections(reader: Reader): Promise<number> {
+  const row = await reader.getFirst<{ count: number }>(
+    `SELECT count(*) AS count FROM inspections INDEXED BY pendingInspections
+     WHERE isPending = 1 AND status = 'completed'`,
+  );
+  return row!.count;
 }
 
 async function getRateSince(reader: Reader, monthStart: string): Promise<number | null> {
@@ -93,6 +115,7 @@ export async function getOverview(
       (first, second) => first.sortIndex - second.sortIndex,
     ),
     unfinishedInspections: await listUnfinishedInspections(reader, memberId),
+    unsentCount: await countUnsentInspections(reader),
     complianceRate: await getRateSince(reader, monthStart),
     businessDaysLeft: countBusinessDaysLeft(today, await listHolidayDates(reader)),
   };
