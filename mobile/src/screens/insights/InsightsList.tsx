@@ -11,7 +11,6 @@ import {
   GroupItem,
   List,
   matchesSearch,
-  SearchField,
   Text,
 } from '../../components';
 import { rankProperties, type RankingCriterion } from '../../domain/propertyRanking';
@@ -21,17 +20,16 @@ import { RankingRow } from './RankingRow';
 import { TrendCard } from './TrendCard';
 
 const CRITERIA: RankingCriterion[] = ['rate', 'change'];
-const SEARCH_THRESHOLD = 10;
 
 interface InsightsListProps {
   insights: CompanyInsights;
+  search: string;
   onRefresh: () => unknown;
 }
 
-export function InsightsList({ insights, onRefresh }: InsightsListProps): ReactElement {
+export function InsightsList({ insights, search, onRefresh }: InsightsListProps): ReactElement {
   const { t } = useTranslation(['insights', 'common']);
   const [criterion, setCriterion] = useState<RankingCriterion>('rate');
-  const [search, setSearch] = useState('');
   const properties = rankProperties(insights.properties, criterion).filter(({ name }) =>
     matchesSearch(search, name),
   );
@@ -47,9 +45,6 @@ export function InsightsList({ insights, onRefresh }: InsightsListProps): ReactE
         value={criterion}
         onChange={setCriterion}
       />
-      {insights.properties.length > SEARCH_THRESHOLD && (
-        <SearchField value={search} onChangeText={setSearch} />
-      )}
     </Column>
   );
   return (

@@ -9,6 +9,7 @@ import {
   QueryView,
   Screen,
   ScrollContent,
+  SearchField,
 } from '../../components';
 import { addMonths } from '../../domain/calendar';
 import { useCompanyInsights } from '../../hooks/insights/useInsights';
@@ -17,6 +18,8 @@ import { useFormat } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
 import { InsightsList } from './InsightsList';
 import { TrendCardSkeleton } from './TrendCard';
+
+const SEARCH_THRESHOLD = 10;
 
 export function InsightsScreen({ navigation }: RootScreenProps<'Insights'>): ReactElement {
   const { t } = useTranslation('insights');
@@ -27,6 +30,8 @@ export function InsightsScreen({ navigation }: RootScreenProps<'Insights'>): Rea
   const [selectedMonth, setSelectedMonth] = useState<string | null>(null);
   const month = selectedMonth ?? (isLastMonthEmpty ? currentMonth : lastMonth);
   const query = useCompanyInsights(month);
+  const [search, setSearch] = useState('');
+  const isSearchable = search !== '' || (query.data?.properties.length ?? 0) > SEARCH_THRESHOLD;
 
   const monthOptions = [
     { value: lastMonth, label: format.month(lastMonth) },
@@ -35,6 +40,9 @@ export function InsightsScreen({ navigation }: RootScreenProps<'Insights'>): Rea
   const header = (
     <Header title={t('title')}>
       <FilterChips options={monthOptions} value={month} onChange={setSelectedMonth} />
+      {isSearchable && (
+        <SearchField value={search} onChangeText={setSearch} placeholder={t('search')} />
+      )}
     </Header>
   );
   const skeleton = (
@@ -61,7 +69,7 @@ export function InsightsScreen({ navigation }: RootScreenProps<'Insights'>): Rea
       <QueryView query={query} skeleton={skeleton}>
         {(insights) =>
           insights.trend.points.some((point) => point.rate !== null) ? (
-            <InsightsList insights={insights} onRefresh={() => query.refetch()} />
+            <InsightsList insights={insights} search={search} onRefresh={() => query.refetch()} />
           ) : (
             emptyState
           )

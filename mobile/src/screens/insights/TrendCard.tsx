@@ -13,10 +13,12 @@ interface TrendCardProps {
 }
 
 export function TrendCard({ trend, targetRate }: TrendCardProps): ReactElement {
-  const { t } = useTranslation('insights');
+  const { t } = useTranslation(['insights', 'common']);
   const format = useFormat();
   const latest = trend.points.at(-1)!;
   const isCurrentMonth = useToday().startsWith(latest.month);
+  // A single rate is already the headline, and makes no trend.
+  const hasTrend = trend.points.slice(0, -1).some((point) => point.rate !== null);
   const month = format.month(latest.month);
   return (
     <Card>
@@ -29,14 +31,19 @@ export function TrendCard({ trend, targetRate }: TrendCardProps): ReactElement {
           {trend.change !== null && <ChangeBadge change={trend.change} />}
         </Row>
       </Column>
-      <TrendChart
-        points={trend.points.map((point) => ({
-          label: format.shortMonth(point.month),
-          value: point.rate,
-        }))}
-        target={targetRate}
-        accessibilityLabel={t('trend.chart')}
-      />
+      {hasTrend && (
+        <TrendChart
+          points={trend.points.map((point) => ({
+            label: format.shortMonth(point.month),
+            value: point.rate,
+          }))}
+          target={targetRate}
+          accessibilityLabel={t('trend.chart')}
+        />
+      )}
+      {!hasTrend && typeof targetRate === 'number' && (
+        <Text variant="secondary">{t('common:targetRate', { rate: format.rate(targetRate) })}</Text>
+      )}
     </Card>
   );
 }
