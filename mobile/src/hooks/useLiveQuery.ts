@@ -19,6 +19,12 @@ interface LiveResult<Data> {
   identifiers: Set<string>;
 }
 
+interface LiveQueryOptions {
+  enabled?: boolean;
+  /** For a cheap query, or one that ratings do not affect, whose screen must return up to date. */
+  isLiveInBackground?: boolean;
+}
+
 function selectData<Data>(result: LiveResult<Data>): Data {
   return result.data;
 }
@@ -50,7 +56,7 @@ async function runLiveQuery<Data>(
 export function useLiveQuery<Data>(
   key: QueryKey,
   query: (reader: Reader) => Promise<Data>,
-  { enabled = true }: { enabled?: boolean } = {},
+  { enabled = true, isLiveInBackground = false }: LiveQueryOptions = {},
 ): UseQueryResult<Data> {
   const engine = useSyncEngine();
   const isFocused = useIsScreenFocused();
@@ -58,7 +64,8 @@ export function useLiveQuery<Data>(
     queryKey: [KEY_PREFIX, ...key],
     queryFn: () => runLiveQuery(engine, query),
     select: selectData,
-    enabled: ({ state }) => enabled && (isFocused || state.data === undefined),
+    enabled: ({ state }) =>
+      enabled && (isFocused || isLiveInBackground || state.data === undefined),
     staleTime: Infinity,
     // A screen that opens again must not start from what it showed last time.
     gcTime: 0,

@@ -20,7 +20,9 @@ const ICONS = {
 function useSyncStatus(): keyof typeof ICONS {
   const isOnline = useSyncState((state) => state.isOnline);
   const hasFailed = useSyncState((state) => state.error !== null);
-  const outboxStatus = useLiveQuery(['outboxStatus'], getOutboxStatus).data ?? 'empty';
+  const { data: outboxStatus = 'empty' } = useLiveQuery(['outboxStatus'], getOutboxStatus, {
+    isLiveInBackground: true,
+  });
   if (outboxStatus === 'attention') return outboxStatus;
   if (!isOnline) return 'offline';
   return outboxStatus === 'empty' && hasFailed ? 'failed' : outboxStatus;

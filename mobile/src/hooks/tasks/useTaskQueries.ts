@@ -18,7 +18,7 @@ import { useLiveQuery } from '../useLiveQuery';
 import { useOnlineQuery } from '../useOnlineQuery';
 
 export function useUnfinishedTasks(): UseQueryResult<TaskSummary[]> {
-  return useLiveQuery(['unfinishedTasks'], listUnfinishedTasks);
+  return useLiveQuery(['unfinishedTasks'], listUnfinishedTasks, { isLiveInBackground: true });
 }
 
 export function useLocalApprovedTasks(isEnabled: boolean): UseQueryResult<TaskSummary[]> {
