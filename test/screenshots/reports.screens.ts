@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { failRequests, holdRequests, openTab, pressButton, test } from './support';
+import { failRequests, goBack, holdRequests, openTab, pressButton, test } from './support';
 
 const LONG_NAME = 'Verwaltungsgebäude der Stadtwerke Hamburg-Altona, Nordflügel';
 
@@ -57,7 +57,7 @@ test('reports', async ({ capture, clock, company, expireTrial, openPhone, server
   await openTab(page, t('common:tabs.reports'));
   await pressButton(page, t('reports:previewSoFar'));
   await capture(page, 'preview');
-  await pressButton(page, t('common:back'));
+  await goBack(page);
 
   await goOffline();
   await page.getByLabel(t('reports:search')).fill('Rathaus');

@@ -20,12 +20,13 @@ test('administrator', async ({ capture, company, language, openPhone, t }) => {
   await capture(page, 'report-language');
   await pressButton(page, t(`settings:reportLanguage.keep.${language}`));
 
-  for (const name of ['export', 'deleteAccount', 'deleteCompany']) {
-    await pressButton(page, t(`settings:${name}.title`));
-    await capture(
-      page,
-      name.replace(/[A-Z]/, (letter) => `-${letter.toLowerCase()}`),
-    );
+  for (const [name, titleKey] of [
+    ['export', 'settings:export.title'],
+    ['delete-account', 'settings:deleteAccount.title'],
+    ['delete-company', 'settings:deleteCompany.title'],
+  ]) {
+    await pressButton(page, t(titleKey));
+    await capture(page, name);
     await closeSheet(page, t('common:close'));
   }
 

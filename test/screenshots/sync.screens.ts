@@ -1,6 +1,6 @@
-import { failRequests, openTab, pressButton, test } from './support';
+import { failRequests, openTab, pressButton, pushChange, test } from './support';
 
-test('sync status', async ({ capture, company, openPhone, t }) => {
+test('sync status', async ({ capture, company, openPhone, server, t }) => {
   const name = 'Sanitärraum für Besucherinnen und Besucher, 2. Obergeschoss';
   const area = await company.createArea((await company.createProperty()).id, { name });
   const { page, goOffline, goOnline, restart } = await openPhone({ user: company.siteManager });
@@ -31,7 +31,9 @@ test('sync status', async ({ capture, company, openPhone, t }) => {
   await page.getByText(t('sync:waiting')).waitFor();
   await capture(page, 'offline');
 
-  await company.completeInspection(area);
+  const [inspection] = (await company.pullRows()).inspections;
+  const change = { type: 'discardInspection', inspectionId: inspection.id, areaId: area.id };
+  await pushChange(server, company.siteManager, change);
   const restore = await failRequests(page, /^\/sync$/);
   await goOnline();
   await page.getByText(t('sync:failed.title')).waitFor();

@@ -1,4 +1,4 @@
-import { holdRequests, openTab, pressButton, registerCompany, test } from './support';
+import { goBack, holdRequests, openTab, pressButton, registerCompany, test } from './support';
 
 const LONG_NAME = 'Maximiliane Schönberger-Wiesenthal zu Oberammergau-Altenried';
 
@@ -34,7 +34,7 @@ test('a new team', async ({ capture, language, openPhone, server, t }) => {
   await pressButton(page, t('common:done'));
   await capture(page, 'foreman');
 
-  await pressButton(page, t('common:back'));
+  await goBack(page);
   await pressButton(page, t('team:add.action'));
   await pressButton(page, t('team:add.siteManager'));
   await capture(page, 'invitation');
@@ -60,10 +60,10 @@ test('members', async ({ capture, company, expireTrial, openPhone, server, t }) 
   await pressButton(page, t('team:properties.title'));
   await page.getByRole('checkbox').first().click();
   await capture(page, 'properties');
-  await pressButton(page, t('common:back'));
+  await goBack(page);
   await capture(page, 'discard-changes');
   await pressButton(page, t('common:discard'));
-  await pressButton(page, t('common:back'));
+  await goBack(page);
 
   await goOffline();
   await pressButton(page, company.siteManager.name);

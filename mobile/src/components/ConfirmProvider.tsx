@@ -34,7 +34,10 @@ function ConfirmDialog({ title, message, onAnswer, ...props }: ConfirmRequest): 
         visible
         onDismiss={() => onAnswer(false)}
         overlayAccessibilityLabel={t('close')}
-        contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+        contentContainerStyle={[
+          styles.dialog,
+          { backgroundColor: colors.surface, borderColor: colors.border },
+        ]}
       >
         <View role="alertdialog" aria-label={title} style={styles.container}>
           <ScrollView contentContainerStyle={styles.content}>
@@ -93,6 +96,7 @@ const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
     borderRadius: radius.sheet,
+    borderWidth: StyleSheet.hairlineWidth,
     maxHeight: '90%',
     maxWidth: 400,
     width: '88%',

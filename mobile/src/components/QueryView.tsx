@@ -22,7 +22,7 @@ export function QueryView<Data>({
 }: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
   const fallback = query.error ? (
-    <ErrorState error={query.error} onRetry={() => query.refetch()} />
+    <ErrorState error={query.error} onRetry={() => query.refetch()} inline={inline} />
   ) : (
     skeleton
   );

@@ -11,10 +11,18 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   trailing?: ReactNode;
 }
 
+/** A portal delivers `value` one commit late, and the native input would revert each keystroke. */
+function useTypedText(value: string | undefined): [string | undefined, (text: string) => void] {
+  const [typed, setTyped] = useState({ value, text: value });
+  if (typed.value !== value) setTyped({ value, text: value });
+  return [typed.text, (text) => setTyped({ value, text })];
+}
+
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, hideLabel, hint, error, leading, trailing, autoFocus, ...inputProps } = props;
   const { colors, dark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const [text, setText] = useTypedText(props.value);
   const boxStyle = useInputBoxStyle({ hasError: Boolean(error), isFocused });
   const sheetPhase = useContext(SheetPhaseContext);
   const inputRef = useRef<Pick<TextInput, 'focus'> | null | undefined>(null);
@@ -41,6 +49,11 @@ export function TextField(props: TextFieldProps): ReactElement {
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textSecondary}
           {...inputProps}
+          value={text}
+          onChangeText={(nextText) => {
+            setText(nextText);
+            props.onChangeText?.(nextText);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             props.onFocus?.(event);

@@ -8,3 +8,7 @@ export function pressButton(page: Page, name: string): Promise<void> {
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
 }
+
+export function goBack(page: Page): Promise<void> {
+  return page.getByRole('button', { name: /^(Back|Zurück)$/ }).click();
+}

@@ -11,8 +11,6 @@ import { StatusBadge, statusByState } from './StatusBadge';
 import { useReportActions } from './useReportActions';
 
 export const RING_SIZE = 56;
-/** Below this width for the name, the badge moves to a line of its own. */
-const MIN_TEXT_WIDTH = 125;
 
 interface ReportCardProps {
   report: ReportSummary;
@@ -62,5 +60,6 @@ export const ReportCard = memo(function ReportCard(props: ReportCardProps): Reac
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },
   summary: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
-  texts: { flexBasis: MIN_TEXT_WIDTH, flexGrow: 1 },
+  // Keeps its natural width, so that the badge wraps before the name does.
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -32,7 +32,7 @@ function useDeletion(
 }
 
 export function DeleteAccountSheet({ onClose }: DeletionSheetProps): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'common']);
   const client = useApiClient();
   const { name } = useMember();
   const count = useUnsentCount();
@@ -48,12 +48,13 @@ export function DeleteAccountSheet({ onClose }: DeletionSheetProps): ReactElemen
         loading={deletion.isPending}
         onPress={() => deletion.mutate()}
       />
+      <Button variant="outlined" label={t('common:cancel')} onPress={onClose} />
     </Sheet>
   );
 }
 
 export function DeleteCompanySheet({ onClose }: DeletionSheetProps): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'common']);
   const client = useApiClient();
   const { name } = useCompany();
   const [confirmation, setConfirmation] = useState('');
@@ -75,6 +76,7 @@ export function DeleteCompanySheet({ onClose }: DeletionSheetProps): ReactElemen
         loading={deletion.isPending}
         onPress={() => deletion.mutate()}
       />
+      <Button variant="outlined" label={t('common:cancel')} onPress={onClose} />
     </Sheet>
   );
 }
