@@ -11,7 +11,7 @@ export function ImportScreen({ route }: RootScreenProps<'Import'>): ReactElement
   const { t } = useTranslation('import');
   const { file, pickFile } = useChecklistFile();
   const pickButton = (
-    <IconButton icon="file-replace-outline" label={t('pickAnother')} onPress={pickFile} />
+    <IconButton icon="folder-open-outline" label={t('pickAnother')} onPress={pickFile} />
   );
   const header = (
     <Header title={t('title')} subtitle={file.name} actions={file.checklist && pickButton} />

@@ -30,7 +30,7 @@ test('lists the active properties in dictionary order', async () => {
 test('searches the address as well as the name', async () => {
   await renderApp({ route: 'Properties', rows: { properties: [buildProperty(), CLINIC] } });
 
-  fireEvent.changeText(await screen.findByLabelText('Search by name or address'), 'kiel');
+  fireEvent.changeText(await screen.findByLabelText('Search properties'), 'kiel');
 
   expect(screen.getByText('Ärztehaus')).toBeOnTheScreen();
   expect(screen.queryByText('Hansa Tower')).toBeNull();

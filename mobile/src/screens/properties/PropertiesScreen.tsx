@@ -17,7 +17,7 @@ import { useMember } from '../../hooks/useMember';
 import { useSyncNow } from '../../hooks/useSyncNow';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import type { TabScreenProps } from '../../navigation/types';
-import { PropertyCard } from './list/PropertyCard';
+import { PropertyCard, PropertyCardSkeletons } from './list/PropertyCard';
 import { AdministrationNotice } from './shared/AdministrationNotice';
 import { ListHeader } from './shared/ListHeader';
 import { NoMatches } from './shared/NoMatches';
@@ -60,7 +60,7 @@ export function PropertiesScreen({ navigation }: TabScreenProps<'Properties'>): 
 
   return (
     <Screen header={header} footer={isAdmin && hasProperties && <Button {...addAction} />}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<PropertyCardSkeletons />}>
         {(properties) => (
           <List
             data={properties.filter(({ name, addressText }) =>

@@ -5,17 +5,16 @@ import type { Template } from '../../api/types';
 import {
   AreaKindIcon,
   Button,
-  Card,
   getGroupPosition,
   GroupItem,
   Header,
+  IconRow,
   List,
   ListGroup,
   ListRow,
   QueryView,
   Screen,
   SectionHeader,
-  Text,
 } from '../../components';
 import { useBuiltInTemplates, useOwnTemplates } from '../../hooks/properties/useTemplates';
 import { useMember } from '../../hooks/useMember';
@@ -69,9 +68,13 @@ export function TemplatesScreen({ navigation }: RootScreenProps<'Templates'>): R
             )}
             ListHeaderComponent={<SectionHeader title={t('own')} />}
             ListEmptyComponent={
-              <Card>
-                <Text color="textSecondary">{isAdmin ? t('empty') : t('emptyForSiteManager')}</Text>
-              </Card>
+              <ListGroup>
+                <IconRow
+                  icon="playlist-edit"
+                  title={t('empty.title')}
+                  subtitle={isAdmin ? t('empty.adminHint') : t('empty.siteManagerHint')}
+                />
+              </ListGroup>
             }
             ListFooterComponent={builtInSection}
           />

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Badge, Card, IconTile, ListRow, Row, Text } from '../../../components';
+import { Badge, Card, Column, IconTile, ListRow, Row, Skeleton, Text } from '../../../components';
 import type { PropertySummary } from '../../../storage/queries/properties';
-import { spacing } from '../../../theme';
+import { radius, spacing } from '../../../theme';
+
+const SKELETON_COUNT = 4;
 
 function CoverageBadge({ property }: { property: PropertySummary }): ReactElement {
   const { t } = useTranslation('properties');
@@ -47,6 +49,26 @@ export const PropertyCard = memo(function PropertyCard({
     </Card>
   );
 });
+
+export function PropertyCardSkeletons(): ReactElement {
+  const { t } = useTranslation('common');
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')}>
+      {Array.from({ length: SKELETON_COUNT }, (_, index) => (
+        <Card key={index} style={styles.card}>
+          <Row gap={spacing.md}>
+            <Skeleton width={40} height={40} radius={radius.control} />
+            <Column flex>
+              <Skeleton width="55%" />
+              <Skeleton width="80%" height={12} />
+              <Skeleton width={72} height={22} />
+            </Column>
+          </Row>
+        </Card>
+      ))}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },

@@ -77,7 +77,12 @@ export function NewAreaSheet({ propertyId, onCreated, onClose }: NewAreaSheetPro
     <FormSheet form={form} title={t('area.new')} error={save.errorMessage} onClose={onClose}>
       <form.AppField name="name">
         {(field) => (
-          <field.Text label={t('common:name')} placeholder={t('area.namePlaceholder')} autoFocus />
+          <field.Text
+            label={t('common:name')}
+            placeholder={t('area.namePlaceholder')}
+            autoFocus
+            onSubmitEditing={() => form.handleSubmit()}
+          />
         )}
       </form.AppField>
       <KindChips value={kind} onChange={setChosenKind} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -13,9 +13,15 @@ import { touchTarget, useAppTheme } from '../../../theme';
 interface PropertyHeaderProps {
   property: Property;
   areaCount: number;
+  /** Shown below the title. */
+  children: ReactNode;
 }
 
-export function PropertyHeader({ property, areaCount }: PropertyHeaderProps): ReactElement {
+export function PropertyHeader({
+  property,
+  areaCount,
+  children,
+}: PropertyHeaderProps): ReactElement {
   const { t } = useTranslation(['properties', 'common']);
   const { colors } = useAppTheme();
   const navigation = useNavigation();
@@ -59,5 +65,9 @@ export function PropertyHeader({ property, areaCount }: PropertyHeaderProps): Re
       {areaCount > 0 && menu}
     </>
   );
-  return <Header title={property.name} subtitle={property.addressText} actions={actions} />;
+  return (
+    <Header title={property.name} subtitle={property.addressText} actions={actions}>
+      {children}
+    </Header>
+  );
 }

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -9,7 +9,6 @@ import {
   List,
   matchesSearch,
   QueryView,
-  SearchField,
 } from '../../../components';
 import {
   useInspectionHistory,
@@ -24,14 +23,15 @@ import { NoMatches } from '../shared/NoMatches';
 import { HistoryFooter } from './HistoryFooter';
 import { AreaRow, InspectionRow } from './rows';
 
-const SEARCH_THRESHOLD = 12;
-
 export type PropertyTab = 'areas' | 'inspections' | 'recurring';
 
 interface PropertyListProps {
   property: PropertyDetail;
   areasQuery: UseQueryResult<AreaSummary[]>;
   tab: PropertyTab;
+  /** Filters the areas. */
+  search: string;
+  onClearSearch: () => void;
   /** Scrolls with the rows, above them. */
   children: ReactNode;
 }
@@ -41,15 +41,15 @@ export function PropertyList({
   property,
   areasQuery,
   tab,
+  search,
+  onClearSearch,
   children,
 }: PropertyListProps): ReactElement {
   const { t } = useTranslation('properties');
   const syncNow = useSyncNow();
   const history = useInspectionHistory(property.id, { isEnabled: tab === 'inspections' });
-  const [search, setSearch] = useState('');
   const areas = areasQuery.data ?? [];
   const matchingAreas = areas.filter((area) => matchesSearch(search, area.name));
-  const isSearchable = tab === 'areas' && (areas.length > SEARCH_THRESHOLD || search !== '');
 
   function renderAreasFooter(): ReactElement | null {
     if (areas.length === 0) {
@@ -61,7 +61,7 @@ export function PropertyList({
         />
       );
     }
-    return matchingAreas.length === 0 ? <NoMatches onClear={() => setSearch('')} /> : null;
+    return matchingAreas.length === 0 ? <NoMatches onClear={onClearSearch} /> : null;
   }
 
   const rows = { areas: matchingAreas, inspections: history.entries, recurring: [] }[tab];
@@ -74,14 +74,6 @@ export function PropertyList({
     inspections: <HistoryFooter history={history} />,
     recurring: <RecurringDefectList propertyId={property.id} />,
   }[tab];
-  const header = (
-    <ListHeader>
-      {children}
-      {isSearchable && (
-        <SearchField value={search} onChangeText={setSearch} placeholder={t('area.search')} />
-      )}
-    </ListHeader>
-  );
 
   return (
     <List<AreaSummary | HistoryEntry>
@@ -93,7 +85,7 @@ export function PropertyList({
           {'pointCount' in item ? <AreaRow area={item} /> : <InspectionRow inspection={item} />}
         </GroupItem>
       )}
-      ListHeaderComponent={header}
+      ListHeaderComponent={<ListHeader>{children}</ListHeader>}
       ListFooterComponent={footer}
       onEndReached={history.loadMore}
       onRefresh={() => Promise.all([syncNow(), tab === 'inspections' && history.reload()])}

@@ -127,6 +127,29 @@ test("offline, the history shows the phone's inspections and says that it is inc
   expect(screen.getByText('12 Jan 2027 · Anna Berger')).toBeOnTheScreen();
 });
 
+test('a search among many areas shows only the matches', async () => {
+  const rooms = Array.from({ length: 12 }, (_, index) =>
+    buildArea({ id: `room-${index}`, name: `Room ${index}`, sortIndex: index + 1 }),
+  );
+  await renderProperty({ rows: { areas: [buildArea(), ...rooms] } });
+
+  fireEvent.changeText(screen.getByPlaceholderText('Search areas'), 'room 7');
+
+  expect(await screen.findAllByText(/^Room /)).toHaveLength(1);
+  expect(screen.queryByText('Inspections')).toBeNull();
+});
+
+test.each([
+  ['Choose a foreman', 'Create foreman'],
+  ['Add your client', 'Add recipient'],
+])('the hint "%s" opens its form', async (hint, expectedTitle) => {
+  await renderProperty({ rows: { properties: [buildProperty({ defaultForemanId: null })] } });
+
+  fireEvent.press(screen.getByText(hint));
+
+  expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
 test('a site manager edits areas but has no property settings', async () => {
   await renderProperty({ member: buildMember({ role: 'siteManager' }) });
 

@@ -17,7 +17,7 @@ export function AreaRow({ area }: { area: AreaSummary }): ReactElement {
   return (
     <BadgeRow
       title={area.name}
-      subtitle={t('pointCount', { count: area.pointCount })}
+      subtitle={area.pointCount > 0 ? t('pointCount', { count: area.pointCount }) : undefined}
       leading={<AreaKindIcon kind={area.kind} />}
       badge={<AreaStatusBadge area={area} />}
       onPress={() => navigation.navigate('Area', { areaId: area.id })}

@@ -62,7 +62,7 @@ function PropertySettings({ property, action }: PropertySettingsProps): ReactEle
           <IconRow
             icon="office-building-outline"
             title={t('settings.details')}
-            subtitle={[property.name, property.addressText].filter(Boolean).join(', ')}
+            subtitle={property.addressText || property.name}
             onPress={guard(() => navigation.navigate('EditProperty', { propertyId: property.id }))}
           />
           <SiteManagersRow property={property} />

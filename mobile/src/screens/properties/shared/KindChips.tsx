@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AreaKind } from '../../../api/types';
-import { Chip, Row } from '../../../components';
-import { Field } from '../../../components/Field';
+import { Chip, Field, Row } from '../../../components';
 import { AREA_KINDS } from '../../../domain/checklists';
+import { spacing } from '../../../theme';
 
 interface KindChipsProps {
   value: AreaKind;
@@ -15,7 +15,7 @@ export function KindChips({ value, onChange }: KindChipsProps): ReactElement {
   const { t } = useTranslation(['properties', 'common']);
   return (
     <Field label={t('area.kind')}>
-      <Row wrap style={{ rowGap: 0 }}>
+      <Row wrap style={{ rowGap: spacing.xs }}>
         {AREA_KINDS.map((kind) => (
           <Chip
             key={kind}

@@ -20,5 +20,5 @@ export function NumberedLabel({ number, label }: { number: number; label: string
 const styles = StyleSheet.create({
   row: { minHeight: touchTarget.main, padding: spacing.md, paddingLeft: spacing.lg },
   number: { flexShrink: 0, minWidth: 20 },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 });

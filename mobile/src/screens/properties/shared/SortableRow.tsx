@@ -66,6 +66,6 @@ export function SortableRow({
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
+  content: { flex: 1, minWidth: 0 },
   handle: { alignItems: 'center', justifyContent: 'center', width: touchTarget.main },
 });
