@@ -3,16 +3,11 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 
 import { createChecklistFile } from '../fixtures/workbooks';
-import { getButton, openProperty } from './propertySteps';
-import { captureSharedFile, chooseFile, expect, test } from './support';
+import { chooseWorkbook, getButton, openProperty } from './propertySteps';
+import { captureSharedFile, expect, test } from './support';
 
-async function previewFile(page: Page, bytes: Uint8Array): Promise<void> {
-  const file = {
-    name: 'Checklist.xlsx',
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(bytes),
-  };
-  await chooseFile(getButton(page, 'Choose file'), file);
+function previewFile(page: Page, bytes: Uint8Array): Promise<void> {
+  return chooseWorkbook(getButton(page, 'Choose file'), bytes);
 }
 
 test('acceptance 10: 2 blank labels of 20 rows are flagged and 18 points are created', async ({

@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { chooseFile } from './support';
+
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
 }
@@ -17,6 +19,15 @@ export async function openProperty(page: Page): Promise<void> {
 export async function chooseMenuItem(page: Page, name: string | RegExp): Promise<void> {
   await getButton(page, 'More actions').click();
   await tapInSheet(page, name);
+}
+
+export function chooseWorkbook(trigger: Locator, bytes: Uint8Array): Promise<void> {
+  const buffer = Buffer.from(bytes);
+  return chooseFile(trigger, {
+    name: 'Checklist.xlsx',
+    mimeType: 'application/octet-stream',
+    buffer,
+  });
 }
 
 /** Drags the row `label` by its handle, which is right of it, onto the row `targetLabel`. */
