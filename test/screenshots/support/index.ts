@@ -8,7 +8,16 @@ import { en } from '../../../mobile/src/i18n/en';
 import { test as base } from '../../e2e/support';
 import { captureVariants } from './capture';
 
-export * from '../../e2e/support';
+export {
+  expect,
+  pullRows,
+  pushChange,
+  registerCompany,
+  signInByEmail,
+  uploadImage,
+  type Phone,
+} from '../../e2e/support';
+export * from '../../e2e/support/gestures';
 export * from './requests';
 export * from './steps';
 

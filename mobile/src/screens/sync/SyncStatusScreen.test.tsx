@@ -176,3 +176,14 @@ test('a truncated photo is no proof of rework, and its report can be withdrawn',
   await screen.findByText('Everything is sent');
   expect(server.changes).toEqual([]);
 });
+
+test('the cloud icon does not claim success after a failed pull', async () => {
+  await renderApp({
+    prepare: ({ server }) =>
+      server.setHandler('GET /sync', () => {
+        throw new Refusal(503, 'service_unavailable');
+      }),
+  });
+
+  expect(await screen.findByLabelText('Sync: failed')).toBeOnTheScreen();
+});
