@@ -82,7 +82,6 @@ export function MarkEditor({ photo, onChange, onClose }: MarkEditorProps): React
       </Row>
       <Row>
         <Button
-          flex
           variant="outlined"
           icon="undo"
           label={t('common:undo')}

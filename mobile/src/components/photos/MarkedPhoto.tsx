@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Size } from '../../domain/marks';
 import type { Photo } from '../../domain/photos';
+import { useAppTheme } from '../../theme';
 import { StoredImage } from '../sync/StoredImage';
 import { MarkOverlay, type PhotoFit } from './MarkOverlay';
 
@@ -19,6 +20,7 @@ interface MarkedPhotoProps {
 /** A stored photo with its marks drawn over it. */
 export function MarkedPhoto(props: MarkedPhotoProps): ReactElement {
   const { photo, fit = 'cover', rendition = 'thumbnail' } = props;
+  const { colors } = useAppTheme();
   // A recycled list row receives another photo, to which the measured size does not apply.
   const [loaded, setLoaded] = useState<{ key: string; size: Size } | null>(null);
   return (
@@ -28,7 +30,8 @@ export function MarkedPhoto(props: MarkedPhotoProps): ReactElement {
         rendition={rendition}
         contentFit={fit}
         accessibilityLabel={props.accessibilityLabel}
-        style={StyleSheet.absoluteFill}
+        // The default placeholder is invisible on the screen's background.
+        style={[StyleSheet.absoluteFill, fit === 'cover' && { backgroundColor: colors.skeleton }]}
         onLoad={(size) => {
           setLoaded({ key: photo.key, size });
           props.onLoad?.(size);

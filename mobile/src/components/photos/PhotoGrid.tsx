@@ -54,6 +54,7 @@ function AddPhotoTile(props: AddPhotoTileProps): ReactElement {
       <Touchable
         aria-label={`${t('add')}, ${count}`}
         aria-busy={props.isBusy}
+        disabled={props.isBusy}
         onPress={props.onPress}
         style={[styles.tile, styles.addTile, { backgroundColor: colors.primaryTint }]}
       >

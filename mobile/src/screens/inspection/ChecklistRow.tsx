@@ -17,8 +17,8 @@ import { spacing, touchTarget } from '../../theme';
 import { DefectPreview } from './DefectPreview';
 import { RatingToggle } from './RatingToggle';
 
-/** An estimate for the label's typeface, in points. */
-const CHARACTER_WIDTH = 8.6;
+/** The average in long German words of the label's typeface, in points. */
+const CHARACTER_WIDTH = 8;
 
 /** Each has to keep its identity between renders, so that a rating renders only its own row. */
 export interface ChecklistActions {
@@ -43,7 +43,9 @@ interface LabelWithHintProps {
 function LabelWithHint({ label, hint, icon, onPress }: LabelWithHintProps): ReactElement {
   return (
     <Touchable aria-label={`${label}: ${hint}`} onPress={onPress} style={styles.label}>
-      <Text variant="bodyMedium">{label}</Text>
+      <Text variant="bodyMedium" android_hyphenationFrequency="normal">
+        {label}
+      </Text>
       <Row gap={spacing.xs}>
         <Icon name={icon} size={15} color="warning" />
         <Text variant="badge" color="warning">
@@ -83,7 +85,9 @@ function PointLabel({
   }
   return (
     <View style={styles.label}>
-      <Text variant="bodyMedium">{label}</Text>
+      <Text variant="bodyMedium" android_hyphenationFrequency="normal">
+        {label}
+      </Text>
     </View>
   );
 }

@@ -101,7 +101,7 @@ test('the task list marks a report that was started and not sent', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Unsent draft')).toBeOnTheScreen();
 });
 
 test('a blocked camera is explained', async () => {

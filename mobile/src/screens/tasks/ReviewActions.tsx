@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Task } from '../../api/types';
 import { Button, Row, useToast } from '../../components';
@@ -11,6 +11,8 @@ import { ReturnSheet } from './ReturnSheet';
 
 /** In points at font scale 1. Below it, the German labels fit only without their icons. */
 const MIN_WIDTH_FOR_ICONS = 360;
+/** In points at font scale 1. The buttons stack when two of this width do not fit. */
+const MIN_BUTTON_WIDTH = 130;
 
 interface ReviewActionsProps {
   task: Task;
@@ -29,6 +31,7 @@ export function ReviewActions({ task, isReviewed, onReviewed }: ReviewActionsPro
   const [isReturning, setIsReturning] = useState(false);
   const { width, fontScale } = useWindowDimensions();
   const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const buttonStyle = { flexBasis: MIN_BUTTON_WIDTH * fontScale, flexGrow: 1 };
   const label = task.pointLabel;
 
   async function approveTask(): Promise<void> {
@@ -49,23 +52,25 @@ export function ReviewActions({ task, isReviewed, onReviewed }: ReviewActionsPro
   }
 
   return (
-    <Row>
-      <Button
-        flex
-        variant="outlined"
-        icon={hasIcons ? 'undo-variant' : undefined}
-        label={t('review.return')}
-        disabled={isReviewed}
-        onPress={guardWrite(() => setIsReturning(true))}
-      />
-      <Button
-        flex
-        tone="success"
-        icon={hasIcons ? 'check' : undefined}
-        label={t('review.approve')}
-        disabled={isReviewed}
-        onPress={guardWrite(approveTask)}
-      />
+    <Row wrap>
+      <View style={buttonStyle}>
+        <Button
+          variant="outlined"
+          icon={hasIcons ? 'undo-variant' : undefined}
+          label={t('review.return')}
+          disabled={isReviewed}
+          onPress={guardWrite(() => setIsReturning(true))}
+        />
+      </View>
+      <View style={buttonStyle}>
+        <Button
+          tone="success"
+          icon={hasIcons ? 'check' : undefined}
+          label={t('review.approve')}
+          disabled={isReviewed}
+          onPress={guardWrite(approveTask)}
+        />
+      </View>
       {isReturning && review.draftReason !== undefined && (
         <ReturnSheet
           initialReason={review.draftReason}

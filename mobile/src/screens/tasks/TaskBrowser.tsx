@@ -12,6 +12,8 @@ import { useTaskSelection } from './useTaskSelection';
 
 const FOREMAN_FILTERS = ['open', 'inReview', 'done'] as const;
 const MANAGER_FILTERS = ['inReview', 'overdue', 'unassigned', 'open', 'done'] as const;
+/** Hidden while they match no task, so that the other filters fit on the screen. */
+const EXCEPTION_FILTERS: TaskFilter[] = ['overdue', 'unassigned'];
 const SEARCH_THRESHOLD = 10;
 
 interface TaskBrowserProps {
@@ -55,7 +57,9 @@ export function TaskBrowser(props: TaskBrowserProps): ReactElement {
   const selection = useTaskSelection(unfinishedTasks, filter, areaId);
   const { countTasks, olderPages, search } = selection;
 
-  const options = filters.map((value) => ({
+  const isVisible = (value: TaskFilter): boolean =>
+    value === filter || !EXCEPTION_FILTERS.includes(value) || countTasks(value) > 0;
+  const options = filters.filter(isVisible).map((value) => ({
     value,
     label: isForeman && value === 'inReview' ? t('status.inReview') : t(`filter.${value}`),
     count: value === 'done' ? undefined : countTasks(value),

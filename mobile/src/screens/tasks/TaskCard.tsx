@@ -30,10 +30,10 @@ export const TaskCard = memo(function TaskCard({ task }: { task: TaskSummary }):
         <TaskPhoto photo={photo} style={styles.photo} />
         <Column gap={spacing.xs} flex>
           <View>
-            <Text variant="bodyStrong" numberOfLines={3}>
+            <Text variant="bodyStrong" numberOfLines={3} android_hyphenationFrequency="normal">
               {task.pointLabel}
             </Text>
-            <Text variant="secondary" numberOfLines={2}>
+            <Text variant="secondary" numberOfLines={3}>
               {task.status === 'approved' ? formatLocation(task) : task.areaName}
             </Text>
           </View>

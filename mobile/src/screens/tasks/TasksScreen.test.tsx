@@ -103,3 +103,13 @@ test("offline, the phone's approved tasks show with a notice about older ones", 
   expect(await screen.findByText(/Older tasks need a connection/)).toBeOnTheScreen();
   expect(screen.getByText('January task')).toBeOnTheScreen();
 });
+
+test('a manager is offered the overdue filter only while a task is overdue', async () => {
+  const { deliverRows } = await renderApp({ route: 'Tasks', rows: { tasks: [buildTask()] } });
+  await screen.findByRole('button', { name: 'Open 1' });
+  expect(screen.queryByRole('button', { name: /^Overdue/ })).toBeNull();
+
+  await deliverRows({ tasks: [buildTask({ dueDate: '2027-01-12' })] });
+
+  expect(await screen.findByRole('button', { name: 'Overdue 1' })).toBeOnTheScreen();
+});
