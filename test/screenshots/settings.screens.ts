@@ -52,7 +52,8 @@ test('site manager and foreman', async ({ capture, company, openPhone, t }) => {
   await capture(foreman.page, 'foreman');
 });
 
-test('holidays', async ({ capture, company, openPhone, t }) => {
+test('holidays', async ({ capture, company, language, openPhone, t }) => {
+  await company.admin.api.patch('/company', { locale: language });
   const { page, goOffline } = await openPhone({ user: company.admin });
   await openTab(page, t('common:tabs.more'));
   await pressButton(page, t('settings:title'));

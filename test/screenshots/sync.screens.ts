@@ -41,5 +41,6 @@ test('sync status', async ({ capture, company, openPhone, server, t }) => {
 
   await restore();
   await page.getByText(t('sync:action.keepAsNew')).waitFor({ timeout: 60_000 });
+  await page.getByText(t('sync:failed.title')).waitFor({ state: 'hidden' });
   await capture(page, 'rejected');
 });

@@ -79,7 +79,7 @@ export function TabHeader({ title, actions, children }: TabHeaderProps): ReactEl
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
   row: { minHeight: 64, padding: spacing.xs },
-  titles: { paddingRight: spacing.sm },
+  titles: { paddingRight: spacing.sm, paddingVertical: spacing.xs },
   tabTitle: { flex: 1, paddingLeft: spacing.md },
   accessory: { paddingBottom: spacing.md, paddingHorizontal: spacing.lg },
 });

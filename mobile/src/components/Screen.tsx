@@ -5,6 +5,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useAppTheme } from '../theme';
+import { useToastClearance } from './ToastProvider';
 
 /** What the scrolling content of a `Screen` has to keep clear of. */
 export const ScreenLayoutContext = createContext({ bottomInset: 0, footerHeight: 0 });
@@ -29,6 +30,7 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const layout = footer ? { bottomInset: 0, footerHeight } : { bottomInset, footerHeight: 0 };
+  useToastClearance(layout.footerHeight + (tabBarHeight ?? bottomInset));
   const footerStyle = {
     backgroundColor: colors.surface,
     borderTopColor: colors.divider,

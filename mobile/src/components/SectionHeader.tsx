@@ -15,10 +15,16 @@ export function SectionHeader({ title, trailing }: SectionHeaderProps): ReactEle
   const isInList = useContext(IsInListContext);
   return (
     <Row style={isInList ? styles.inList : styles.inColumn}>
-      <Text variant="section" role="heading" style={styles.title}>
+      <Text variant="section" role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
         {title}
       </Text>
-      {typeof trailing === 'string' ? <Text variant="secondary">{trailing}</Text> : trailing}
+      {typeof trailing === 'string' ? (
+        <Text variant="secondary" maxFontSizeMultiplier={1.3}>
+          {trailing}
+        </Text>
+      ) : (
+        trailing
+      )}
     </Row>
   );
 }
@@ -27,5 +33,5 @@ const styles = StyleSheet.create({
   // A list has no gap between its items, so the header brings both margins.
   inList: { paddingBottom: spacing.md, paddingTop: spacing.lg },
   inColumn: { paddingTop: spacing.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -5,6 +5,7 @@ import { spacing, type Tone } from '../theme';
 import { Card } from './Card';
 import { Text } from './Text';
 import type { PressHandler } from './useExclusivePress';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface StatTileProps {
   value: number | string;
@@ -14,6 +15,7 @@ interface StatTileProps {
 }
 
 export function StatTile({ value, label, tone = 'neutral', onPress }: StatTileProps): ReactElement {
+  const labelVariant = useIsNarrowWindow() ? 'caption' : 'secondary';
   return (
     <Card
       padded={false}
@@ -29,7 +31,7 @@ export function StatTile({ value, label, tone = 'neutral', onPress }: StatTilePr
       >
         {value}
       </Text>
-      <Text variant="secondary" maxFontSizeMultiplier={1.2}>
+      <Text variant={labelVariant} color="textSecondary" maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </Card>

@@ -15,6 +15,8 @@ export function Text({ variant = 'body', color, align, style, ...props }: TextPr
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      // German compounds can be wider than a row.
+      android_hyphenationFrequency="normal"
       {...props}
       style={[
         typography[variant],

@@ -11,8 +11,8 @@ import { Button, type Action } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 88;
+/** Clears the tab bar, or the main button of a sheet. */
+const MIN_BOTTOM_OFFSET = 88;
 const FADE_DURATION_MS = 150;
 
 export interface ToastOptions {
@@ -21,16 +21,25 @@ export interface ToastOptions {
   action?: Action;
 }
 
+interface ToastProps extends ToastOptions {
+  /** From the bottom of the window to the top of the focused screen's footer. */
+  footerOffset: number;
+  onClose: () => void;
+}
+
 /** Dark in both colour schemes. Presses reach the content underneath, except on the action. */
-export function Toast(props: ToastOptions & { onClose: () => void }): ReactElement {
-  const { message, tone, action, onClose } = props;
+export function Toast(props: ToastProps): ReactElement {
+  const { message, tone, action, footerOffset, onClose } = props;
   const { bottom } = useSafeAreaInsets();
   return (
     <ThemeProvider theme={darkTheme}>
       <KeyboardStickyView
         offset={{ opened: bottom }}
         pointerEvents="box-none"
-        style={[styles.anchor, { bottom: bottom + BOTTOM_OFFSET }]}
+        style={[
+          styles.anchor,
+          { bottom: Math.max(bottom + MIN_BOTTOM_OFFSET, footerOffset + spacing.md) },
+        ]}
       >
         <Animated.View
           entering={FadeIn.duration(FADE_DURATION_MS)}

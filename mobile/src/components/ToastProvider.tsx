@@ -12,6 +12,7 @@ import {
 import { AccessibilityInfo } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { Toast, type ToastOptions } from './Toast';
 
@@ -21,9 +22,11 @@ const LONG_DURATION_MS = 8000;
 type ShowToast = (options: ToastOptions) => void;
 
 const ToastContext = createContext<Dispatch<SetStateAction<ToastOptions | null>> | null>(null);
+const FooterOffsetContext = createContext<((offset: number) => void) | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [footerOffset, setFooterOffset] = useState(0);
 
   useEffect(() => {
     if (!toast) return;
@@ -35,10 +38,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <FooterOffsetContext value={setFooterOffset}>{children}</FooterOffsetContext>
       {toast && (
         <Portal>
-          <Toast {...toast} onClose={() => setToast(null)} />
+          <Toast {...toast} footerOffset={footerOffset} onClose={() => setToast(null)} />
         </Portal>
       )}
     </ToastContext>
@@ -64,4 +67,13 @@ export function useToast(): ShowToast {
 export function useToastDismissal(): void {
   const setToast = useRequiredContext(ToastContext, 'ToastProvider');
   useEffect(() => setToast(null), [setToast]);
+}
+
+/** Keeps notices above `footerOffset`, measured from the window's bottom, while focused. */
+export function useToastClearance(footerOffset: number): void {
+  const setFooterOffset = useContext(FooterOffsetContext);
+  const isFocused = useIsScreenFocused();
+  useEffect(() => {
+    if (isFocused) setFooterOffset?.(footerOffset);
+  }, [footerOffset, isFocused, setFooterOffset]);
 }

@@ -4,11 +4,11 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { useIsNarrowWindow } from '../components/useIsNarrowWindow';
 import { useMember } from '../hooks/useMember';
 import { useTaskCounts } from '../hooks/useTaskCounts';
 import { OverviewScreen } from '../screens/overview/OverviewScreen';
@@ -21,8 +21,6 @@ import { fontFamily, typography, useAppTheme } from '../theme';
 import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 58;
-/** Below this window width the five German labels need smaller type. */
-const NARROW_WIDTH = 360;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -42,7 +40,7 @@ function renderTabLayout({ children }: { children: ReactElement }): ReactElement
 function useTabBarOptions(): BottomTabNavigationOptions {
   const { colors } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return {
     headerShown: false,
     tabBarAllowFontScaling: false,

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card, CardActions, IconTile, ListRow, type Action } from '../../components';
+import { spacing } from '../../theme';
 
 interface AttentionCardProps {
   title: string;
@@ -13,6 +15,7 @@ export function AttentionCard(props: AttentionCardProps): ReactElement {
   return (
     <Card padded={false}>
       <ListRow
+        style={styles.summary}
         title={props.title}
         subtitle={props.message}
         leading={<IconTile icon="alert-circle-outline" tone="error" />}
@@ -23,3 +26,7 @@ export function AttentionCard(props: AttentionCardProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'flex-start', paddingVertical: spacing.lg },
+});
