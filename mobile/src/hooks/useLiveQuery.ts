@@ -21,7 +21,7 @@ interface LiveResult<Data> {
 
 interface LiveQueryOptions {
   enabled?: boolean;
-  /** For a cheap query, or one that ratings do not affect, whose screen must return up to date. */
+  /** For a cheap query whose screen must return up to date. */
   isLiveInBackground?: boolean;
 }
 
@@ -79,5 +79,13 @@ export function invalidateLiveQueries(client: QueryClient, tables: ReadonlySet<s
   };
   const filters = { queryKey: [KEY_PREFIX], predicate };
   // Invalidation alone lets a read that began before the commit deliver its outdated result.
-  void client.cancelQueries(filters).then(() => client.invalidateQueries(filters));
+  void client.cancelQueries(filters).then(() => {
+    void client.invalidateQueries(filters);
+    if (!tables.has('tasks')) return;
+    // Ratings change no task, so the list below a task can stay current at no cost to them.
+    for (const query of client.getQueryCache().findAll({ ...filters, type: 'inactive' })) {
+      // The query keeps its own error.
+      if (query.state.data) query.fetch().catch(() => undefined);
+    }
+  });
 }

@@ -18,7 +18,7 @@ import { useLiveQuery } from '../useLiveQuery';
 import { useOnlineQuery } from '../useOnlineQuery';
 
 export function useUnfinishedTasks(): UseQueryResult<TaskSummary[]> {
-  return useLiveQuery(['unfinishedTasks'], listUnfinishedTasks, { isLiveInBackground: true });
+  return useLiveQuery(['unfinishedTasks'], listUnfinishedTasks);
 }
 
 export function useLocalApprovedTasks(isEnabled: boolean): UseQueryResult<TaskSummary[]> {
