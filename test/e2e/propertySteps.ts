@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { chooseFile } from './support';
+import { chooseFile, expect } from './support';
 
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
@@ -30,18 +30,30 @@ export function chooseWorkbook(trigger: Locator, bytes: Uint8Array): Promise<voi
   });
 }
 
+/** During a drag the list dims a wrapper of every other row. */
+function isDimmed(row: Locator): Promise<boolean> {
+  return row.evaluate((element) => {
+    let ancestor: Element | null = element;
+    while (ancestor && getComputedStyle(ancestor).opacity === '1')
+      ancestor = ancestor.parentElement;
+    return ancestor !== null;
+  });
+}
+
 /** Drags the row `label` by its handle, which is right of it, onto the row `targetLabel`. */
 export async function dragRow(page: Page, label: string, targetLabel: string): Promise<void> {
+  const targetRow = getButton(page, targetLabel);
   await getButton(page, label).hover();
+  await expect.poll(() => isDimmed(targetRow)).toBe(false);
   const row = (await getButton(page, label).boundingBox())!;
-  const target = (await getButton(page, targetLabel).boundingBox())!;
+  const target = (await targetRow.boundingBox())!;
   const handleX = row.x + row.width + 26;
   await page.mouse.move(handleX, row.y + row.height / 2);
   await page.mouse.down();
   // The gesture activates in a timer, and is cancelled by a movement before that.
-  await page.waitForTimeout(300);
+  await expect.poll(() => isDimmed(targetRow)).toBe(true);
   await page.mouse.move(handleX, target.y + target.height / 2, { steps: 20 });
-  await page.waitForTimeout(300);
+  await expect.poll(async () => (await targetRow.boundingBox())!.y).not.toBe(target.y);
   await page.mouse.up();
 }
 

@@ -43,7 +43,9 @@ export const PropertyCard = memo(function PropertyCard({
       >
         <Row wrap style={styles.status}>
           <CoverageBadge property={property} />
-          <Text variant="secondary">{t('areaCount', { count: property.areaCount })}</Text>
+          {property.areaCount > 0 && (
+            <Text variant="secondary">{t('areaCount', { count: property.areaCount })}</Text>
+          )}
         </Row>
       </ListRow>
     </Card>
