@@ -89,3 +89,13 @@ def test_regions_are_the_states_austria_and_the_cantons(admin):
 def test_every_region_is_known_to_the_library(locale):
     for region in REGIONS:
         assert date(2027, 12, 25) in compute_public_holidays(region.code, range(2027, 2028), locale)
+
+
+def test_new_company_language_renames_only_regional_holidays(admin):
+    admin.post("/holidays", build_creation(date="2027-12-25", name="Own"))
+    choose_region(admin, "DE-HH")
+
+    admin.patch("/company", {"locale": "de"})
+
+    holidays = pull_holidays(admin)
+    assert [holidays[day]["name"] for day in ("2027-03-26", "2027-12-25")] == ["Karfreitag", "Own"]

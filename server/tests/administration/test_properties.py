@@ -150,3 +150,19 @@ def test_other_company_ids_in_a_body_are_not_found(
 
     assert [response.status_code for response in responses] == [404] * len(responses)
     assert pull_rows(phone, "properties") == []
+
+
+def test_new_company_language_becomes_the_report_language(admin, property_):
+    cursor = admin.pull()["cursor"]
+
+    admin.patch("/company", {"locale": "de"})
+
+    assert admin.pull(cursor)["rows"]["properties"][0]["reportLocale"] == "de"
+
+
+def test_unchanged_company_language_keeps_the_report_language(admin, property_):
+    admin.patch(f"/properties/{property_.id}", {"reportLocale": "de"})
+
+    admin.patch("/company", {"locale": "en"})
+
+    assert pull_row(admin, "properties", property_.id)["reportLocale"] == "de"

@@ -1,14 +1,15 @@
-from sqlmodel import col, delete, update
+from sqlmodel import col, delete, select, update
 
 from app.errors import ApiError, ErrorCode
 from app.models.company import PendingDeletion
 from app.models.enums import MediaKind
 from app.models.media import Media
 from app.models.member import Member
-from app.models.property import Recipient
+from app.models.property import Property, Recipient
 from app.models.report import ReportVersion
 from app.schemas.company import CompanyUpdate
 from app.services import access
+from app.services.administration.holidays import translate_public_holidays
 from app.services.administration.records import normalize_text
 from app.services.context import Context
 
@@ -19,7 +20,17 @@ def update_company(context: Context, changes: CompanyUpdate) -> None:
         if media.kind is not MediaKind.LOGO:
             message = f"logoKey names an upload of kind {media.kind}"
             raise ApiError(ErrorCode.INVALID_INPUT, message, fields=["logoKey"])
+    previous_locale = context.company.locale
     context.company.sqlmodel_update(changes.get_changes())
+    if context.company.locale != previous_locale:
+        reset_report_locales(context)
+        translate_public_holidays(context)
+
+
+def reset_report_locales(context: Context) -> None:
+    statement = select(Property).where(Property.company_id == context.company.id)
+    for property_ in context.session.exec(statement):
+        property_.report_locale = context.company.locale
 
 
 def delete_company(context: Context, confirmation: str) -> None:

@@ -58,6 +58,19 @@ def add_public_holidays(session: Session, company: Company, now: datetime) -> No
     company.last_holiday_year = year + 1
 
 
+def translate_public_holidays(context: Context) -> None:
+    """Name the region's holidays in the company's language. Days added singly keep their name."""
+    company = context.company
+    statement = select(Holiday).where(Holiday.company_id == company.id, Holiday.from_region)
+    holidays = context.session.exec(statement.order_by(col(Holiday.date))).all()
+    if company.holiday_region is None or not holidays:
+        return
+    years = range(holidays[0].date.year, holidays[-1].date.year + 1)
+    name_by_date = compute_public_holidays(company.holiday_region, years, company.locale)
+    for holiday in holidays:
+        holiday.name = name_by_date.get(holiday.date, holiday.name)
+
+
 def extend_public_holidays(resources: Resources) -> None:
     """Keep every company's public holidays one year ahead. Safe to repeat and run in parallel."""
     now = resources.clock()
