@@ -9,6 +9,7 @@ from app.adapters.mailer import Mailer
 from app.adapters.media_store import MediaStore
 from app.api import ROUTERS, health
 from app.api.body_limit import BodyLimitMiddleware
+from app.api.cache_control import NoStoreMiddleware
 from app.api.error_handlers import add_error_handlers
 from app.api.request_limit import RequestLimitMiddleware
 from app.api.request_log import RequestLogMiddleware
@@ -47,6 +48,7 @@ def create_app(
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLimitMiddleware, resources=app.state.resources)
+    app.add_middleware(NoStoreMiddleware)
     # Added last, so that it also logs what the other middleware refuses.
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)

@@ -55,6 +55,6 @@ class DirectoryMediaStore:
             path = self._directory / object_key
             if not path.is_file():
                 raise HTTPException(404, f"object {object_key!r} does not exist")
-            return FileResponse(path)
+            return FileResponse(path, headers={"Cache-Control": "private, max-age=600"})
 
         return router

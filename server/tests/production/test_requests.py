@@ -99,3 +99,7 @@ def test_members_behind_one_address_have_separate_limits(admin, foreman):
 def test_anonymous_flood_does_not_limit_members_of_its_address(client, admin):
     assert exceed_limit(lambda: client.get(PATH)).status_code == 429
     assert admin.get(PATH).status_code == 200
+
+
+def test_response_stays_out_of_the_http_cache(admin):
+    assert admin.get("/sync").headers["Cache-Control"] == "no-store"
