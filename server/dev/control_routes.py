@@ -4,6 +4,7 @@ from base64 import b64encode
 from datetime import datetime, timedelta
 from email.message import EmailMessage
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Body
 from pydantic import AwareDatetime
@@ -11,6 +12,7 @@ from pydantic import AwareDatetime
 from app.api.dependencies import ResourcesDep
 from app.clock import get_system_time
 from app.jobs.worker import run_due_jobs
+from app.services import operations
 from app.services.reports.scheduling import CATCH_UP_MONTH_COUNT
 from dev import demo
 from dev.databases import delete_all_rows
@@ -64,6 +66,12 @@ def create_control_router(clock: AdjustableClock, messages: list[EmailMessage]) 
     @router.post("/jobs")
     def run_jobs(resources: ResourcesDep) -> None:
         run_due_jobs(resources)
+
+    @router.post("/activation")
+    def activate_company(
+        company_id: Annotated[UUID, Body(embed=True, alias="companyId")], resources: ResourcesDep
+    ) -> None:
+        operations.activate_company(resources, company_id)
 
     @router.post("/demo")
     def seed_demo(resources: ResourcesDep) -> dict[str, str]:
