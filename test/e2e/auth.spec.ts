@@ -51,3 +51,16 @@ test('acceptance 6: five wrong PINs lock the account for 15 minutes', async ({
   await enterPin(page, pin);
   await expect(page.getByRole('tab', { name: 'Tasks' })).toBeVisible();
 });
+
+test("a foreman's link takes over a phone on which someone else is signed in", async ({
+  company,
+  openPhone,
+}) => {
+  const { linkToken, pin } = company.foreman;
+  const { page } = await openPhone({ user: company.siteManager, path: `/f/${linkToken}` });
+
+  await page.getByRole('button', { name: 'Switch account' }).click();
+  await enterPin(page, pin);
+
+  await expect(page.getByText('No open tasks')).toBeVisible();
+});
