@@ -43,9 +43,7 @@ interface LabelWithHintProps {
 function LabelWithHint({ label, hint, icon, onPress }: LabelWithHintProps): ReactElement {
   return (
     <Touchable aria-label={`${label}: ${hint}`} onPress={onPress} style={styles.label}>
-      <Text variant="bodyMedium" android_hyphenationFrequency="normal">
-        {label}
-      </Text>
+      <Text variant="bodyMedium">{label}</Text>
       <Row gap={spacing.xs}>
         <Icon name={icon} size={15} color="warning" />
         <Text variant="badge" color="warning">
@@ -85,9 +83,7 @@ function PointLabel({
   }
   return (
     <View style={styles.label}>
-      <Text variant="bodyMedium" android_hyphenationFrequency="normal">
-        {label}
-      </Text>
+      <Text variant="bodyMedium">{label}</Text>
     </View>
   );
 }

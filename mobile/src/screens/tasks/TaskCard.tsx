@@ -30,7 +30,7 @@ export const TaskCard = memo(function TaskCard({ task }: { task: TaskSummary }):
         <TaskPhoto photo={photo} style={styles.photo} />
         <Column gap={spacing.xs} flex>
           <View>
-            <Text variant="bodyStrong" numberOfLines={3} android_hyphenationFrequency="normal">
+            <Text variant="bodyStrong" numberOfLines={3}>
               {task.pointLabel}
             </Text>
             <Text variant="secondary" numberOfLines={3}>
