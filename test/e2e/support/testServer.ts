@@ -30,6 +30,8 @@ export function connectToTestServer(url: string) {
     /** Sets the server's clock only. The `clock` fixture sets the phones too. */
     setTime: (now: Date) => control.put('/clock', { now }),
     runDueJobs: () => control.post('/jobs'),
+    /** What the operator's `reinblick activate` does. */
+    activateCompany: (companyId: string) => control.post('/activation', { companyId }),
     seedDemoCompany: () => control.post('/demo'),
 
     /** Runs `requestCode` and returns the sign-in code that it causes to be sent to `email`. */
