@@ -46,7 +46,7 @@ test('reports', async ({ capture, clock, company, expireTrial, openPhone, server
 
   const restore = await failRequests(page, /\/deliveries$/);
   await pressButton(page, 'Hansa Tower');
-  await page.getByText(t('common:retry')).waitFor();
+  await page.getByText(t('common:loadFailed')).waitFor();
   await capture(page, 'details-error');
   await restore();
   await pressButton(page, t('common:retry'));

@@ -52,7 +52,7 @@ function useTabBarOptions(): BottomTabNavigationOptions {
       fontSize: 11,
     },
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: { ...typography.caption, fontSize: isNarrow ? 11 : 12 },
+    tabBarLabelStyle: { ...typography.caption, fontSize: isNarrow ? 10 : 12 },
     tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: 2 },
   };
 }
