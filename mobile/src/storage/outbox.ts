@@ -102,3 +102,20 @@ export async function recordOutcomes(
     [revision, JSON.stringify(outcomes)],
   );
 }
+
+/**
+ * Deletes the rejected ratings that an applied completion contains. The server has them as signed
+ * work, so moving them into a new inspection would duplicate their tasks.
+ */
+export async function deleteSignedRejections(transaction: Transaction): Promise<void> {
+  const isSameRating = ['pointId', 'ratedAt', 'result', 'note', 'photoKeys']
+    .map((field) => `signed.value ->> '${field}' IS outbox.change ->> '${field}'`)
+    .join(' AND ');
+  await transaction.run(
+    `DELETE FROM outbox WHERE status = 'rejected' AND change ->> 'type' = 'ratePoint' AND EXISTS (
+       SELECT 1 FROM outbox AS completion, json_each(completion.change, '$.ratings') AS signed
+       WHERE completion.subjectId = outbox.subjectId AND completion.status = 'applied'
+         AND ${isSameRating}
+     )`,
+  );
+}

@@ -142,6 +142,39 @@ test('a rejected change stops looking applied, and is kept with its reason', asy
   expect(rejections).toMatchObject([{ code: 'task_status_changed' }]);
 });
 
+describe('ratings that arrive after a colleague has signed', () => {
+  async function openLatePhone() {
+    const phone = await openSeededEngine({ rows: buildStructure() });
+    phone.server.answerChange = ({ type }) =>
+      type === 'ratePoint'
+        ? { status: 'rejected', code: 'inspection_completed' }
+        : { status: 'applied' };
+    await recordDefect(phone);
+    return phone;
+  }
+
+  test('are not offered again when their own signed inspection is stored', async () => {
+    const phone = await openLatePhone();
+    await signInspection(phone);
+
+    await phone.sync();
+
+    expect((await phone.read(summarizeOutbox)).rejections).toEqual([]);
+  });
+
+  test('stay rejected when the signed inspection holds another rating of their point', async () => {
+    const phone = await openLatePhone();
+    await phone.sync();
+    phone.server.answerChange = () => ({ status: 'applied' });
+    await signInspection(phone);
+
+    await phone.sync();
+
+    const { rejections } = await phone.read(summarizeOutbox);
+    expect(rejections).toMatchObject([{ changes: [{ pointId: 'point-1', result: 'deficient' }] }]);
+  });
+});
+
 test('work recorded after the trial waits, and is sent after activation', async () => {
   const phone = await openSeededEngine({ rows: buildStructure() });
   phone.server.answerChange = () => ({ status: 'deferred', code: 'trial_expired' });

@@ -5,7 +5,7 @@ import type { Change, ChangeResult } from '../api/types';
 import type { Transaction } from '../storage/database';
 import type { LocalStore } from '../storage/localStore';
 import { requeueMedia } from '../storage/media';
-import { recordOutcomes } from '../storage/outbox';
+import { deleteSignedRejections, recordOutcomes } from '../storage/outbox';
 import { rebaseChanges } from '../storage/overlay/rebase';
 import { updateSyncState } from '../storage/syncState';
 
@@ -38,6 +38,7 @@ function storeResults(
 ): Promise<void> {
   return store.database.write(async (transaction) => {
     await recordOutcomes(transaction, results, revision);
+    await deleteSignedRejections(transaction);
     await requeueMedia(
       transaction,
       results.flatMap((result) => result.missingMediaKeys ?? []),
