@@ -17,7 +17,7 @@ export function useEndedInspection(
 ): EndedInspection | null {
   const [shownId, setShownId] = useState<string | null>(null);
   const currentId = checklist?.inspection?.id;
-  if (shownId === null && currentId) setShownId(currentId);
+  if (shownId === null && currentId && !checklist.isStartHeld) setShownId(currentId);
 
   // getInspection follows the alias, so joining another phone's inspection does not end this one.
   const { data: shown } = useLiveQuery(['shownInspection', shownId], async (reader) =>

@@ -128,6 +128,18 @@ describe('menu', () => {
     expect(await findToggle(FLOOR, 'Deficient')).toBeChecked();
   });
 
+  it('returns to an unstarted checklist when the first action is undone', async () => {
+    await renderChecklist();
+    await pressButton('More actions');
+    await pressButton('Rate the rest satisfactory');
+    await findToggle(BINS, 'Satisfactory', true);
+
+    await pressButton('Undo');
+
+    await findToggle(BINS, 'Satisfactory', false);
+    expect(screen.queryByText('Not synced')).not.toBeOnTheScreen();
+  });
+
   it('discards the inspection after confirmation', async () => {
     const { server } = await renderChecklist(buildInspectionRows([{}]));
     await pressButton('More actions');

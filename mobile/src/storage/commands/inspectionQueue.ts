@@ -29,8 +29,12 @@ export async function enqueueInspectionChange(
   });
 }
 
-/** Returns the area's inspection in progress, and starts one if there is none. */
-export async function openInspection(context: CommandContext, areaId: string): Promise<Inspection> {
+/** Returns the area's inspection in progress, or queues the start of one with `status`. */
+export async function openInspection(
+  context: CommandContext,
+  areaId: string,
+  status: OutboxStatus = 'queued',
+): Promise<Inspection> {
   const { transaction } = context;
   const running = await findInspectionInProgress(transaction, areaId);
   if (running) return running;
@@ -48,6 +52,7 @@ export async function openInspection(context: CommandContext, areaId: string): P
       areaId,
       checklist,
     },
+    status,
   );
   const started = await findInspectionInProgress(transaction, areaId);
   if (started && checklist.length > 0) return started;
@@ -71,5 +76,17 @@ export async function deleteUnsentRatings(
          SELECT ?2 UNION SELECT id FROM inspectionAliases WHERE inspectionId = ?2
        )`,
     [inspection.areaId, inspection.id, pointId],
+  );
+}
+
+/** Deletes each held start whose inspection no other change names. */
+export async function deleteUnusedStarts(transaction: Transaction): Promise<void> {
+  await transaction.run(
+    `DELETE FROM outbox WHERE status = 'held' AND change ->> 'type' = 'startInspection'
+       AND NOT EXISTS (
+         SELECT 1 FROM outbox AS later
+         WHERE later.subjectId = outbox.subjectId AND later.sequence > outbox.sequence
+           AND later.change ->> 'inspectionId' = outbox.change ->> 'inspectionId'
+       )`,
   );
 }

@@ -112,4 +112,25 @@ describe('rating the remaining points', () => {
     expect((await phone.read(readInspection)).ratings).toMatchObject([{ pointId: 'point-1' }]);
     expect(phone.server.changes.map((change) => change.id)).not.toContain(changeIds[0]);
   });
+
+  test('as the first action is undone together with the inspection that it started', async () => {
+    const phone = await openSeededEngine({ rows: buildStructure() });
+    const changeIds = await phone.commands.rateRemainingOk('area-1');
+    await phone.sync();
+
+    await phone.commands.undoRatings(changeIds);
+
+    expect((await phone.read(readInspection)).inspection).toBeNull();
+    expect(phone.server.changes).toEqual([]);
+  });
+
+  test('keeps its inspection on undo when a point was corrected meanwhile', async () => {
+    const phone = await openSeededEngine({ rows: buildStructure() });
+    const changeIds = await phone.commands.rateRemainingOk('area-1');
+    await phone.commands.ratePoint('area-1', { ...OK, result: 'deficient', note: 'Wet' });
+
+    await phone.commands.undoRatings(changeIds);
+
+    expect((await phone.read(readInspection)).ratings).toMatchObject([{ note: 'Wet' }]);
+  });
 });

@@ -5,7 +5,12 @@ import { deleteEntries, type OutboxStatus } from '../outbox';
 import { rebaseChanges } from '../overlay/rebase';
 import { listRatings } from '../queries/common';
 import { createChangeHeader, trimToNull, type CommandContext } from './enqueue';
-import { deleteUnsentRatings, enqueueInspectionChange, openInspection } from './inspectionQueue';
+import {
+  deleteUnsentRatings,
+  deleteUnusedStarts,
+  enqueueInspectionChange,
+  openInspection,
+} from './inspectionQueue';
 
 export interface RatingInput {
   pointId: string;
@@ -72,11 +77,11 @@ export async function ratePoint(
 }
 
 /**
- * Rates every unrated point that has no defect draft. Holds the ratings back from the push, and
- * returns the change ids that `undoRatings` takes.
+ * Rates every unrated point that has no defect draft. Holds the ratings, and a start that they
+ * need, back from the push. Returns the change ids that `undoRatings` takes.
  */
 export async function rateRemainingOk(context: CommandContext, areaId: string): Promise<string[]> {
-  const inspection = await openInspection(context, areaId);
+  const inspection = await openInspection(context, areaId, 'held');
   const ratings = await listRatings(context.transaction, inspection.id);
   const ratedIds = new Set(ratings.map((rating) => rating.pointId));
   const changeIds: string[] = [];
@@ -90,6 +95,7 @@ export async function rateRemainingOk(context: CommandContext, areaId: string): 
 /** Returns false when the ratings are no longer held back, and so may have been sent. */
 export async function undoRatings(context: CommandContext, changeIds: string[]): Promise<boolean> {
   const deletedCount = await deleteEntries(context.transaction, changeIds, 'held');
+  await deleteUnusedStarts(context.transaction);
   await rebaseChanges(context.transaction, context.member);
   return deletedCount > 0;
 }

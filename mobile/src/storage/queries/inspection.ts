@@ -24,6 +24,8 @@ export interface AreaChecklist {
   area: AreaWithProperty;
   /** Null until the first rating starts an inspection. */
   inspection: LocalInspection | null;
+  /** The server does not know `inspection` yet, and an undo can still remove it. */
+  isStartHeld: boolean;
   entries: ChecklistEntry[];
 }
 
@@ -104,13 +106,24 @@ async function listEntries(
   }));
 }
 
+async function hasHeldStart(reader: Reader, areaId: string): Promise<boolean> {
+  const start = await reader.getFirst(
+    `SELECT 1 FROM outbox
+     WHERE subjectId = ? AND status = 'held' AND change ->> 'type' = 'startInspection'`,
+    [areaId],
+  );
+  return start !== null;
+}
+
 export async function getAreaChecklist(
   reader: Reader,
   areaId: string,
 ): Promise<AreaChecklist | null> {
   const inspection = await findInspectionInProgress(reader, areaId);
   const area = await getActiveArea(reader, areaId);
-  return area && { area, inspection, entries: await listEntries(reader, areaId, inspection) };
+  if (!area) return null;
+  const isStartHeld = await hasHeldStart(reader, areaId);
+  return { area, inspection, isStartHeld, entries: await listEntries(reader, areaId, inspection) };
 }
 
 export async function getInspectionResult(
