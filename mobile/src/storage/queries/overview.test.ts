@@ -64,6 +64,18 @@ test.each<[string, Rows]>([
   expect(overview).toMatchObject({ areaCount: 0, uninspectedAreas: [], unfinishedInspections: [] });
 });
 
+test("an area is listed once while its inspection has not yet joined a colleague's", async () => {
+  const rows = { properties: [buildProperty()], areas: [buildArea()], points: [buildPoint()] };
+  const phone = await openSeededEngine({ rows });
+  await phone.commands.ratePoint('area-1', { pointId: 'point-1', result: 'ok' });
+  phone.server.putRows({ inspections: [buildInspection({ inspectorId: 'member-2' })] });
+
+  await phone.scheduler.pullNow();
+
+  const overview = await phone.read((reader) => getOverview(reader, '2027-01-13', 'member-1'));
+  expect(overview.unfinishedInspections).toMatchObject([{ isPending: true, ratedCount: 1 }]);
+});
+
 test('a holiday is not a working day to go', async () => {
   const overview = await loadOverview({ holidays: [{ id: 'h', date: '2027-01-18', name: null }] });
 

@@ -77,7 +77,9 @@ function listUnfinishedInspections(
      CROSS JOIN areas ON areas.id = startedAreas.areaId AND areas.active
      CROSS JOIN properties ON properties.id = areas.propertyId AND properties.active
      LEFT JOIN draftCounts ON draftCounts.areaId = areas.id
-     LEFT JOIN inspections ON inspections.areaId = areas.id AND status = 'inProgress'
+     LEFT JOIN inspections ON inspections.rowid = (
+       SELECT rowid FROM inspections WHERE areaId = areas.id AND status = 'inProgress'
+       ORDER BY isPending DESC, startedAt DESC LIMIT 1)
      ORDER BY colleagueName IS NOT NULL, updatedAt DESC`,
     [getDefectDraftKey(''), memberId],
   );
