@@ -72,6 +72,15 @@ export function useLiveQuery<Data>(
   });
 }
 
+/** Re-runs the outdated queries of the screens in the background. */
+export function refetchCoveredQueries(client: QueryClient): void {
+  const queries = client.getQueryCache().findAll({ queryKey: [KEY_PREFIX], type: 'inactive' });
+  for (const query of queries.filter(({ state }) => state.data && state.isInvalidated)) {
+    // The query keeps its own error.
+    query.fetch().catch(() => undefined);
+  }
+}
+
 export function invalidateLiveQueries(client: QueryClient, tables: ReadonlySet<string>): void {
   const predicate = ({ state }: Query): boolean => {
     const result = state.data as LiveResult<unknown> | undefined;
@@ -81,11 +90,7 @@ export function invalidateLiveQueries(client: QueryClient, tables: ReadonlySet<s
   // Invalidation alone lets a read that began before the commit deliver its outdated result.
   void client.cancelQueries(filters).then(() => {
     void client.invalidateQueries(filters);
-    if (!tables.has('tasks')) return;
     // Ratings change no task, so the list below a task can stay current at no cost to them.
-    for (const query of client.getQueryCache().findAll({ ...filters, type: 'inactive' })) {
-      // The query keeps its own error.
-      if (query.state.data) query.fetch().catch(() => undefined);
-    }
+    if (tables.has('tasks')) refetchCoveredQueries(client);
   });
 }

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Header, QueryView, Screen, ScrollContent } from '../../components';
 import { useLocalInspectionResult } from '../../hooks/inspection/useInspectionResult';
 import { useNextDueArea } from '../../hooks/inspection/useNextDueArea';
+import { refetchCoveredQueries } from '../../hooks/useLiveQuery';
 import type { RootScreenProps } from '../../navigation/types';
 import { NoForemanBanner } from './NoForemanBanner';
 import { PendingNotice } from './PendingNotice';
@@ -20,6 +22,12 @@ export function InspectionCompletedScreen({
   const query = useLocalInspectionResult(inspectionId);
   const inspection = query.data?.inspection;
   const { data: nextArea } = useNextDueArea(inspectionId);
+  const queryClient = useQueryClient();
+
+  // The screen below must not come back with the inspection still in progress or not synced.
+  useEffect(() => {
+    if (inspection) refetchCoveredQueries(queryClient);
+  }, [inspection, queryClient]);
 
   const footer = (
     <>

@@ -183,6 +183,18 @@ describe('confirmation', () => {
     ).toHaveTextContent(/Not synced/);
   });
 
+  it('updates the overview below it before the user returns', async () => {
+    const { server } = await renderSignature();
+    server.isReachable = false;
+    sign(MANAGER_PAD);
+
+    await pressButton('Complete inspection');
+
+    expect(
+      await screen.findByText(/^1 inspection completed/, { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
   it('disables the PDF until the inspection has synced', async () => {
     const { server } = await renderSignature();
     server.isReachable = false;
