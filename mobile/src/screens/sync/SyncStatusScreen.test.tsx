@@ -55,6 +55,19 @@ test('lists what is waiting while offline', async () => {
   expect(screen.getByText('Last synced today, 09:41')).toBeOnTheScreen();
 });
 
+test('renders only the first rows of a long outbox', async () => {
+  const tasks = Array.from({ length: 100 }, (_, index) =>
+    buildTask({ id: `task-${index}`, status: 'inReview', pointLabel: `Point ${index}` }),
+  );
+  await openWithWork(async ({ commands, server }) => {
+    server.isReachable = false;
+    for (const task of tasks) await commands.approveTask(task);
+  });
+
+  expect(await screen.findByText('Point 0')).toBeOnTheScreen();
+  expect(screen.queryByText('Point 99')).toBeNull();
+});
+
 test('"Try now" sends what is waiting', async () => {
   const { server } = await openWithWork(signOffline);
   const button = await screen.findByText('Try now');

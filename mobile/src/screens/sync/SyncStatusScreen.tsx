@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  Column,
   EmptyState,
+  getGroupPosition,
+  GroupItem,
   Header,
-  ListGroup,
+  List,
   QueryView,
   Screen,
   ScrollContent,
@@ -35,39 +38,56 @@ function useLastSyncText(): string {
   return t('lastSync.earlier', { dateTime: format.dateTime(lastSyncedAt) });
 }
 
-function OutboxOverview({ summary }: { summary: OutboxSummary }): ReactElement {
+/** The cards are not list items, because a recycled card would hand on its open sheet. */
+function OutboxHeader({ summary }: { summary: OutboxSummary }): ReactElement {
   const { t } = useTranslation('sync');
   const { waiting, rejections, brokenImages } = summary;
-  const needsAttention = rejections.length > 0 || brokenImages.length > 0;
   return (
-    <ScrollContent>
-      <SyncBanners isWaitingForActivation={summary.isWaitingForActivation} />
-      {needsAttention && <SectionHeader title={t('attention')} />}
-      {brokenImages.map((image) => (
-        <BrokenImageCard key={image.key} image={image} />
-      ))}
-      {rejections.map((rejection) => (
-        <RejectionCard key={rejection.changes[0]?.id} rejection={rejection} />
-      ))}
-      {waiting.length > 0 && (
-        <>
-          <SectionHeader title={t('waiting')} />
-          <ListGroup>
-            {waiting.map((group) => (
-              <WaitingRow key={group.subjectId} group={group} />
-            ))}
-          </ListGroup>
-        </>
-      )}
-      {!needsAttention && waiting.length === 0 && (
+    <>
+      <Column>
+        <SyncBanners isWaitingForActivation={summary.isWaitingForActivation} />
+      </Column>
+      {rejections.length + brokenImages.length > 0 && <SectionHeader title={t('attention')} />}
+      <Column>
+        {brokenImages.map((image) => (
+          <BrokenImageCard key={image.key} image={image} />
+        ))}
+        {rejections.map((rejection) => (
+          <RejectionCard key={rejection.changes[0]?.id} rejection={rejection} />
+        ))}
+      </Column>
+      {waiting.length > 0 && <SectionHeader title={t('waiting')} />}
+    </>
+  );
+}
+
+function OutboxOverview({ summary }: { summary: OutboxSummary }): ReactElement {
+  const { t } = useTranslation('sync');
+  const { waiting, rejections } = summary;
+  if (waiting.length + rejections.length === 0) {
+    return (
+      <ScrollContent>
+        <SyncBanners isWaitingForActivation={summary.isWaitingForActivation} />
         <EmptyState
           icon="cloud-check-outline"
           tone="success"
           title={t('empty.title')}
           message={t('empty.message')}
         />
+      </ScrollContent>
+    );
+  }
+  return (
+    <List
+      data={waiting}
+      keyExtractor={(group) => group.subjectId}
+      ListHeaderComponent={<OutboxHeader summary={summary} />}
+      renderItem={({ item, index }) => (
+        <GroupItem position={getGroupPosition(index, waiting.length)}>
+          <WaitingRow group={item} />
+        </GroupItem>
       )}
-    </ScrollContent>
+    />
   );
 }
 
