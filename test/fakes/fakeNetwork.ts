@@ -1,6 +1,6 @@
 import type { Network } from '../../mobile/src/adapters/types';
 
-export interface FakeNetwork extends Network {
+interface FakeNetwork extends Network {
   setConnected(isConnected: boolean): void;
 }
 

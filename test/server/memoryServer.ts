@@ -19,7 +19,7 @@ import { buildCompany, buildMember, NOW } from './rows';
 
 export type Rows = Partial<PullPage['rows']>;
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** The method and the path, as in `POST /properties`. */
   route: string;
   body: unknown;

@@ -14,18 +14,18 @@ export interface SavedRating extends Edit {
   rating: Rating;
 }
 
-export interface SavedCompletion extends Edit {
+interface SavedCompletion extends Edit {
   inspectionId: string;
   ratings: Rating[];
   signatureKey: string;
 }
 
-export interface SavedDiscard extends Edit {
+interface SavedDiscard extends Edit {
   inspectionId: string;
   areaId: string;
 }
 
-export interface SavedTaskEvent extends Edit {
+interface SavedTaskEvent extends Edit {
   taskId: string;
   kind: 'reported' | 'returned' | 'approved';
   /** Unique within the run, except for the null of an approval. */

@@ -10,7 +10,7 @@ import { CLOCK_SKEWS_MS, type World } from './world';
 
 const STEP_DURATION_MS = 60_000;
 
-export async function setManagerAccess(world: World, hasAccess: boolean): Promise<void> {
+async function setManagerAccess(world: World, hasAccess: boolean): Promise<void> {
   const { admin, siteManager } = world.company;
   const propertyIds = hasAccess ? [world.propertyId] : [];
   await admin.api.put(`/members/${siteManager.id}/properties`, { propertyIds });

@@ -1,7 +1,7 @@
 import type { ApiClient } from './client';
 import type { Schemas } from './types';
 
-export type CompanyUpdate = Schemas['CompanyUpdate'];
+type CompanyUpdate = Schemas['CompanyUpdate'];
 
 export async function updateCompany(client: ApiClient, body: CompanyUpdate): Promise<void> {
   await client.patch('/company', body);

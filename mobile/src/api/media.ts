@@ -3,7 +3,7 @@ import { getTransferRequest, REQUEST_TIMEOUT_MS, type ApiClient } from './client
 import { createApiError, NetworkError } from './errors';
 import type { MediaKind, Rendition, Schemas } from './types';
 
-export interface MediaUpload {
+interface MediaUpload {
   key: string;
   kind: MediaKind;
   fileName: string;

@@ -1,7 +1,7 @@
 import type { ApiClient } from './client';
 import type { Schemas } from './types';
 
-export type MemberUpdate = Schemas['MemberUpdate'];
+type MemberUpdate = Schemas['MemberUpdate'];
 
 export async function inviteMember(client: ApiClient, body: Schemas['Invitation']): Promise<void> {
   await client.post('/members/invitations', body);

@@ -1,8 +1,8 @@
 import type { ApiClient } from './client';
 import type { Schemas } from './types';
 
-export type PropertyUpdate = Schemas['PropertyUpdate'];
-export type InspectionPage = Schemas['InspectionPage'];
+type PropertyUpdate = Schemas['PropertyUpdate'];
+type InspectionPage = Schemas['InspectionPage'];
 
 export async function createProperty(
   client: ApiClient,

@@ -1,7 +1,7 @@
 import type { ApiClient } from './client';
 import type { Schemas, Task } from './types';
 
-export type TaskPage = Schemas['TaskPage'];
+type TaskPage = Schemas['TaskPage'];
 
 export async function fetchTask(client: ApiClient, taskId: string): Promise<Task> {
   return (await client.get<Task>(`/tasks/${taskId}`)).data;

@@ -27,7 +27,6 @@ export type MediaKind = Schemas['MediaKind'];
 export type PhotoMarks = Rating['photoMarks'];
 export type RatingResult = Schemas['RatingResult'];
 export type Rendition = Schemas['Rendition'];
-export type Role = Schemas['Role'];
 export type TaskStatus = Schemas['TaskStatus'];
 
 export type Change = Schemas['PushRequest']['changes'][number];

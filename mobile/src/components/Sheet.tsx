@@ -25,7 +25,7 @@ type SheetPhase = 'opening' | 'open';
 /** Null outside a sheet. */
 export const SheetPhaseContext = createContext<SheetPhase | null>(null);
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   /** Shown above the title. */
   header?: ReactNode;

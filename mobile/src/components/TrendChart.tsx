@@ -13,7 +13,7 @@ const PLOT_HEIGHT = 88;
 const VALUE_LABEL_OFFSET = 24;
 const TARGET_DASH = [4, 4];
 
-export interface TrendPoint {
+interface TrendPoint {
   label: string;
   value: number | null;
 }

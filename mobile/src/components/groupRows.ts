@@ -1,6 +1,6 @@
 import { getGroupPosition, type GroupPosition } from './ListGroup';
 
-export interface GroupedRow<Item, Group> {
+interface GroupedRow<Item, Group> {
   item: Item;
   group: Group;
   position: GroupPosition;

@@ -6,7 +6,7 @@ export interface AreaProgress {
   lastCompletedAt: string | null;
 }
 
-export type AreaStatus = 'inProgress' | 'inspected' | 'empty' | 'due';
+type AreaStatus = 'inProgress' | 'inspected' | 'empty' | 'due';
 
 /** `month` is the current month, as `YYYY-MM`. */
 export function getAreaStatus(area: AreaProgress, month: string): AreaStatus {

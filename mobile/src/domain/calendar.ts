@@ -8,7 +8,7 @@ import utc from 'dayjs/plugin/utc';
 dayjs.extend(utc);
 
 /** An ISO 8601 string with an offset, or milliseconds since the Unix epoch. */
-export type Instant = string | number;
+type Instant = string | number;
 
 const DAY_FORMAT = 'YYYY-MM-DD';
 const HOUR_MS = 3_600_000;
@@ -67,7 +67,7 @@ export function countDaysBetween(fromDay: string, toDay: string): number {
   return dayjs.utc(toDay).diff(dayjs.utc(fromDay), 'day');
 }
 
-export function isBusinessDay(day: string, holidays: readonly string[]): boolean {
+function isBusinessDay(day: string, holidays: readonly string[]): boolean {
   const weekday = dayjs.utc(day).day();
   return weekday !== SATURDAY && weekday !== SUNDAY && !holidays.includes(day);
 }

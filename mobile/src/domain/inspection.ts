@@ -10,7 +10,7 @@ export interface InspectionResult {
   tasks: Task[];
 }
 
-export interface ResultCounts {
+interface ResultCounts {
   okCount: number;
   deficientCount: number;
 }

@@ -15,7 +15,7 @@ export interface Transaction extends Reader {
   run(sql: string, parameters?: SqlValue[]): Promise<number>;
 }
 
-export type ChangeListener = (changedTables: ReadonlySet<string>) => void;
+type ChangeListener = (changedTables: ReadonlySet<string>) => void;
 
 const WRITTEN_TABLE_PATTERN = /(?:INTO|UPDATE|DELETE FROM)\s+(\w+)/;
 

@@ -1,7 +1,7 @@
 import type { Company } from '../api/types';
 import type { Reader, Transaction } from './database';
 
-export interface StoredSyncState {
+interface StoredSyncState {
   /** Null makes the next pull a full load. */
   cursor: string | null;
   /** The company revision that the rows have reached. Null while a pull is unfinished. */

@@ -11,7 +11,7 @@ import { importMedia } from '../storage/media';
 /** How long the ratings of `rateRemainingOk` are held back from the push. */
 export const UNDO_WINDOW_MS = 10_000;
 
-export interface CommandListeners {
+interface CommandListeners {
   /** A command has committed, so the outbox may have something to send. */
   onEdit(): void;
   /** A command has committed changes that must be released after `UNDO_WINDOW_MS`. */

@@ -6,7 +6,7 @@ import type { Transaction } from '../storage/database';
 import type { LocalStore } from '../storage/localStore';
 import { getFileName, saveMediaRecord, type MediaRecord } from '../storage/media';
 
-export const MEDIA_CACHE_BYTES = 200 * 1024 * 1024;
+const MEDIA_CACHE_BYTES = 200 * 1024 * 1024;
 /** How long an image that was taken but never used in a change or draft is kept. */
 const UNUSED_MEDIA_RETENTION_MS = 7 * 24 * 3_600_000;
 

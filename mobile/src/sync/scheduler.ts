@@ -5,7 +5,7 @@ import type { Synchronizer } from './synchronizer';
 /** Edits within this interval share one push. */
 export const PUSH_DELAY_MS = 300;
 /** Covers a WebSocket that is dead without having closed. */
-export const IDLE_INTERVAL_MS = 5 * 60_000;
+const IDLE_INTERVAL_MS = 5 * 60_000;
 
 /** Runs sync passes after edits, after failures and on request. Its methods never reject. */
 export class SyncScheduler {

@@ -4,7 +4,7 @@ import type { MediaRecord } from '../storage/media';
 import { splitIntoBatches } from './batches';
 import { listUploads, type SubjectQueue } from './queues';
 
-export interface SyncSteps {
+interface SyncSteps {
   listQueues(): Promise<SubjectQueue[]>;
   upload(subjectId: string, uploads: MediaRecord[]): Promise<void>;
   push(changes: Change[]): Promise<void>;

@@ -9,7 +9,7 @@ import {
 import { darkColors, lightColors, type Palette } from './colors';
 import { fontFamily } from './typography';
 
-export type AppTheme = MD3Theme & { colors: Palette };
+type AppTheme = MD3Theme & { colors: Palette };
 
 const fonts = configureFonts({
   config: { fontFamily: fontFamily.regular, fontWeight: 'normal', letterSpacing: 0 },

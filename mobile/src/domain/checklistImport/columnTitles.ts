@@ -30,7 +30,7 @@ const TITLE_SUFFIX = /[(/|[].*/;
 const UNIT_SUFFIX = /\b(m²|m2|qm|sqm|sq)/i;
 const MAX_TITLE_LENGTH = 60;
 
-export interface TitleMatch {
+interface TitleMatch {
   column: ColumnName;
   /** Lower is better. */
   rank: number;

@@ -7,7 +7,7 @@ export interface ExistingArea {
   labels: string[];
 }
 
-export type PointStatus = 'new' | 'existing' | 'duplicate';
+type PointStatus = 'new' | 'existing' | 'duplicate';
 
 export interface PlannedPoint {
   rowNumber: number;

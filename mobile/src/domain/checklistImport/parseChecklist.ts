@@ -4,7 +4,7 @@ import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '../limits';
 import { readTableRows, type TableRow } from './table';
 import { readVisibleSheets } from './workbook';
 
-export type RowErrorReason =
+type RowErrorReason =
   'missingLabel' | 'missingArea' | 'labelTooLong' | 'areaTooLong' | 'formulaError';
 
 export interface RowError {
@@ -20,7 +20,7 @@ export interface ParsedPoint {
   isDuplicate: boolean;
 }
 
-export interface ParsedArea {
+interface ParsedArea {
   name: string;
   kind: AreaKind;
   points: ParsedPoint[];

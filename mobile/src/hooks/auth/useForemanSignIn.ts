@@ -11,7 +11,7 @@ import { useCountdown } from '../useCountdown';
 import { useSession } from '../useSession';
 import { useSignIn } from './useSignIn';
 
-export interface ForemanSignIn {
+interface ForemanSignIn {
   greeting: Schemas['ForemanGreeting'] | undefined;
   /** Set when no PIN can succeed until an administrator acts. */
   blockingCode: ErrorCode | null;

@@ -17,14 +17,14 @@ import { useDraft } from '../useDraft';
 import { useDraftPhoto } from '../useDraftPhoto';
 
 /** The route that shows a draft again after Android has ended the app behind the camera. */
-export interface DraftRoute {
+interface DraftRoute {
   name: string;
   params: object;
 }
 
 export type StoredPhotoDraft = PhotoDraft & { returnTo: DraftRoute };
 
-export type CaptureProblem = 'permission' | 'photo' | 'storage';
+type CaptureProblem = 'permission' | 'photo' | 'storage';
 
 export interface PhotoDraftEditor {
   /** Undefined until the stored draft has been read, and has the photo of an earlier editor. */

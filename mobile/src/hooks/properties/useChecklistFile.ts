@@ -18,7 +18,7 @@ const SELECTABLE_MIME_TYPES = [
 
 export type FileProblem = RefusalReason | 'unreadable';
 
-export interface ChecklistFile {
+interface ChecklistFile {
   name?: string;
   checklist?: ParsedChecklist;
   problem?: FileProblem;

@@ -2,7 +2,7 @@ import type { Task } from '../../api/types';
 import { useCommands } from '../useCommands';
 import { useDraft } from '../useDraft';
 
-export interface Review {
+interface Review {
   /** The reason typed so far. Undefined until the draft has been read. */
   draftReason: string | undefined;
   saveDraftReason(reason: string): Promise<void>;

@@ -1,7 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Screen, ScrollContent, Text, useToast } from '../../components';
+import {
+  AdministrationNotice,
+  Button,
+  EmptyState,
+  Screen,
+  ScrollContent,
+  Text,
+  useToast,
+} from '../../components';
 import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../../domain/checklistImport/errors';
 import { XLSX_MIME_TYPE } from '../../domain/checklistImport/fileFormat';
 import { createSampleFile } from '../../domain/checklistImport/sampleFile';
@@ -9,7 +17,6 @@ import type { FileProblem } from '../../hooks/properties/useChecklistFile';
 import { useLocalStore } from '../../hooks/useLocalStore';
 import { useErrorMessage, useLanguage } from '../../i18n';
 import { useAdapters } from '../../providers/AdaptersProvider';
-import { AdministrationNotice } from '../properties/shared/AdministrationNotice';
 import { FormatExample } from './FormatExample';
 
 const LIMITS = { maxRowCount: MAX_ROW_COUNT, maxMegabytes: MAX_FILE_MEGABYTES };

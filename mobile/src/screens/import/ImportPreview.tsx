@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { importChecklist } from '../../api/checklists';
 import {
+  AdministrationNotice,
   Banner,
   Button,
   Column,
@@ -26,7 +27,6 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useOnlineMutation } from '../../hooks/useOnlineMutation';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { listExistingAreas } from '../../storage/queries/areas';
-import { AdministrationNotice } from '../properties/shared/AdministrationNotice';
 import { buildPreviewItems } from './previewItems';
 import { PreviewRow } from './PreviewRow';
 

@@ -3,13 +3,12 @@ import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getGroupPosition, Header, List, Screen } from '../../components';
+import { getGroupPosition, Header, List, Screen, TrialBanner } from '../../components';
 import { useRateOk } from '../../hooks/inspection/useRateOk';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useMember } from '../../hooks/useMember';
 import type { AreaChecklist, ChecklistEntry } from '../../storage/queries/inspection';
 import { spacing } from '../../theme';
-import { TrialBanner } from '../settings/TrialBanner';
 import { ChecklistRow } from './ChecklistRow';
 import { DefectSheet } from './DefectSheet';
 import { FinishButton } from './FinishButton';

@@ -21,7 +21,7 @@ import { RatingToggle } from './RatingToggle';
 const CHARACTER_WIDTH = 8;
 
 /** Each has to keep its identity between renders, so that a rating renders only its own row. */
-export interface ChecklistActions {
+interface ChecklistActions {
   onRateOk: (entry: ChecklistEntry) => void;
   onOpenDefect: (entry: ChecklistEntry) => void;
   onOpenPreviousDefect: (entry: ChecklistEntry) => void;

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components';
+import { Banner, TrialBanner } from '../../components';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { getOutboxStatus } from '../../sync/outboxSummary';
-import { TrialBanner } from '../settings/TrialBanner';
 
 /** Leads to work that stays on the phone until the user decides what happens to it. */
 export function RejectedWorkBanner(): ReactElement | null {

@@ -2,10 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  AdministrationNotice,
   Button,
   EmptyState,
   List,
+  ListHeader,
   matchesSearch,
+  NoMatches,
   QueryView,
   Screen,
   SearchField,
@@ -18,9 +21,6 @@ import { useSyncNow } from '../../hooks/useSyncNow';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import type { TabScreenProps } from '../../navigation/types';
 import { PropertyCard, PropertyCardSkeletons } from './list/PropertyCard';
-import { AdministrationNotice } from './shared/AdministrationNotice';
-import { ListHeader } from './shared/ListHeader';
-import { NoMatches } from './shared/NoMatches';
 
 export function PropertiesScreen({ navigation }: TabScreenProps<'Properties'>): ReactElement {
   const { t } = useTranslation(['properties', 'common']);

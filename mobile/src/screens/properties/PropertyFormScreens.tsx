@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createProperty, updateProperty } from '../../api/properties';
 import {
+  AdministrationNotice,
   Banner,
   Header,
   requiredText,
@@ -21,7 +22,6 @@ import { useWhileFocused } from '../../hooks/properties/useWhileFocused';
 import { useApiClient } from '../../hooks/useApiClient';
 import { useOnlineMutation } from '../../hooks/useOnlineMutation';
 import type { RootScreenProps } from '../../navigation/types';
-import { AdministrationNotice } from './shared/AdministrationNotice';
 import { RecordScreen } from './shared/RecordScreen';
 
 const MAX_ADDRESS_LENGTH = 300;

@@ -10,6 +10,7 @@ import {
   IconRow,
   List,
   matchesSearch,
+  NoMatches,
   SectionHeader,
 } from '../../components';
 import { addMonths } from '../../domain/calendar';
@@ -17,7 +18,6 @@ import { useCurrentMonth } from '../../hooks/properties/usePropertyQueries';
 import { useSyncNow } from '../../hooks/useSyncNow';
 import { useFormat } from '../../i18n';
 import type { ReportSummary } from '../../storage/queries/reports';
-import { NoMatches } from '../properties/shared/NoMatches';
 import { ReportCard } from './ReportCard';
 import { ReportDetailsSheet } from './ReportDetailsSheet';
 import { ReportNotices } from './ReportNotices';

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components';
+import { Banner, TrialBanner } from '../../components';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useSyncState } from '../../hooks/useSyncState';
-import { TrialBanner } from '../settings/TrialBanner';
 
 export function ReportNotices(): ReactElement {
   const { t } = useTranslation('reports');

@@ -10,7 +10,9 @@ import {
   Icon,
   IconRow,
   List,
+  ListHeader,
   matchesSearch,
+  NoMatches,
   QueryView,
   Screen,
   SearchField,
@@ -20,8 +22,6 @@ import { useCurrentMonth, usePropertySummaries } from '../../hooks/properties/us
 import { usePdfShare } from '../../hooks/reports/usePdfShare';
 import { useFormat } from '../../i18n';
 import type { PropertySummary } from '../../storage/queries/properties';
-import { ListHeader } from '../properties/shared/ListHeader';
-import { NoMatches } from '../properties/shared/NoMatches';
 import { ReportNotices } from './ReportNotices';
 
 function PreviewRow({ property }: { property: PropertySummary }): ReactElement {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteHoliday } from '../../api/holidays';
 import type { Holiday } from '../../api/types';
 import {
+  AdministrationNotice,
   Button,
   Column,
   EmptyState,
@@ -26,7 +27,6 @@ import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { useFormat } from '../../i18n';
 import { listHolidaysFrom } from '../../storage/queries/holidays';
 import { spacing } from '../../theme';
-import { AdministrationNotice } from '../properties/shared/AdministrationNotice';
 import { AddHolidaySheet } from './AddHolidaySheet';
 import { HolidayRegionField } from './HolidayRegionField';
 

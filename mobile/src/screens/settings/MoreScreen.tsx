@@ -1,13 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconRow, ListGroup, MemberCard, Screen, ScrollContent, TabHeader } from '../../components';
+import {
+  IconRow,
+  ListGroup,
+  MemberCard,
+  Screen,
+  ScrollContent,
+  TabHeader,
+  TrialBanner,
+} from '../../components';
 import { useCompany } from '../../hooks/useCompany';
 import { useMember } from '../../hooks/useMember';
 import { useTrial } from '../../hooks/useTrial';
 import type { TabScreenProps } from '../../navigation/types';
 import { SyncStatusRow } from './SyncStatusRow';
-import { TrialBanner } from './TrialBanner';
 import { useTrialLabel } from './useTrialLabel';
 
 export function MoreScreen({ navigation }: TabScreenProps<'More'>): ReactElement {

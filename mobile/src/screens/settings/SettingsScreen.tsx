@@ -2,9 +2,16 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Header, ListGroup, Screen, ScrollContent, TabHeader, Text } from '../../components';
+import {
+  AdministrationNotice,
+  Header,
+  ListGroup,
+  Screen,
+  ScrollContent,
+  TabHeader,
+  Text,
+} from '../../components';
 import { useMember } from '../../hooks/useMember';
-import { AdministrationNotice } from '../properties/shared/AdministrationNotice';
 import { CompanySection } from './CompanySection';
 import { DataSection } from './DataSection';
 import { ProfileSection } from './ProfileSection';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Member, Property } from '../../api/types';
 import {
+  AdministrationNotice,
   Badge,
   Banner,
   Header,
@@ -17,7 +18,6 @@ import { useIsLocked } from '../../hooks/team/useIsLocked';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { useFormat } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
-import { AdministrationNotice } from '../properties/shared/AdministrationNotice';
 import { ActivationButton } from './ActivationButton';
 import { RenewLinkRow, ResetPinRow } from './foremanRows';
 import { ChangeRoleRow, RenameRow, ResendInvitationRow } from './memberRows';

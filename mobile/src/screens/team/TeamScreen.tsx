@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Member } from '../../api/types';
 import {
+  AdministrationNotice,
   Column,
   EmptyState,
   GroupItem,
@@ -11,6 +12,7 @@ import {
   Header,
   List,
   matchesSearch,
+  NoMatches,
   QueryView,
   Screen,
   SearchField,
@@ -20,8 +22,6 @@ import { useTeam, type Team } from '../../hooks/team/useTeam';
 import { useSyncNow } from '../../hooks/useSyncNow';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { AdministrationNotice } from '../properties/shared/AdministrationNotice';
-import { NoMatches } from '../properties/shared/NoMatches';
 import { AddMemberButton } from './AddMemberButton';
 import { MemberRow } from './MemberRow';
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteTemplate, saveTemplate } from '../../api/templates';
 import type { Template } from '../../api/types';
 import {
+  AdministrationNotice,
   Banner,
   Button,
   Header,
@@ -25,7 +26,6 @@ import { useWhileFocused } from '../../hooks/properties/useWhileFocused';
 import { useApiClient } from '../../hooks/useApiClient';
 import { useOnlineMutation } from '../../hooks/useOnlineMutation';
 import { spacing } from '../../theme';
-import { AdministrationNotice } from '../properties/shared/AdministrationNotice';
 import { KindChips } from '../properties/shared/KindChips';
 import { PointSheet } from '../properties/shared/PointSheet';
 import { useDeletion } from '../properties/shared/useDeletion';

@@ -7,7 +7,7 @@ import type { CommandContext } from './enqueue';
 import { openInspection } from './inspectionQueue';
 import { enqueueRating, isOnChecklist } from './ratings';
 
-export type MediaReplacement =
+type MediaReplacement =
   | { newKey: string }
   /** `fallbackNote` is for a defect that would be left with neither photo nor note. */
   | { newKey: null; fallbackNote: string };

@@ -2,7 +2,7 @@ import type { Change, Task } from '../../api/types';
 import { deleteDraft, getReworkDraftKey } from '../drafts';
 import { createChangeHeader, enqueueChange, trimToNull, type CommandContext } from './enqueue';
 
-export interface ReworkInput {
+interface ReworkInput {
   photoKeys: string[];
   note: string | null;
 }

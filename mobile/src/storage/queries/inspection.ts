@@ -5,7 +5,7 @@ import { getDefectDraftKey } from '../drafts';
 import { IN_JSON_ARRAY, type LocalInspection, type LocalRating } from '../rows';
 import { findInspectionInProgress, getInspection, listRatings } from './common';
 
-export type AreaWithProperty = Area & { propertyName: string };
+type AreaWithProperty = Area & { propertyName: string };
 
 export interface PreviousDefect extends Defect {
   source: 'openTask' | 'lastInspection';

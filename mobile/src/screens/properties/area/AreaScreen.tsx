@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { deletePoint, reorderPoints } from '../../../api/checklists';
 import type { Point } from '../../../api/types';
 import {
+  AdministrationNotice,
   Button,
   EmptyState,
   Header,
@@ -20,7 +21,6 @@ import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import type { RootScreenProps } from '../../../navigation/types';
 import type { AreaDetail } from '../../../storage/queries/areas';
 import { spacing } from '../../../theme';
-import { AdministrationNotice } from '../shared/AdministrationNotice';
 import { RecordScreen } from '../shared/RecordScreen';
 import { SortableList } from '../shared/SortableList';
 import { useDeletion } from '../shared/useDeletion';

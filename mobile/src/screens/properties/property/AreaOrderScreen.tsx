@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { reorderAreas } from '../../../api/checklists';
-import { Button, Header, QueryView, Screen, Text } from '../../../components';
+import { AdministrationNotice, Button, Header, QueryView, Screen, Text } from '../../../components';
 import { useAreaSummaries } from '../../../hooks/properties/usePropertyQueries';
 import { useServerOrder } from '../../../hooks/properties/useServerOrder';
 import { useApiClient } from '../../../hooks/useApiClient';
 import type { RootScreenProps } from '../../../navigation/types';
-import { AdministrationNotice } from '../shared/AdministrationNotice';
 import { SortableList } from '../shared/SortableList';
 
 export function AreaOrderScreen({ route, navigation }: RootScreenProps<'AreaOrder'>): ReactElement {

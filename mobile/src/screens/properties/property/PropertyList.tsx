@@ -7,7 +7,9 @@ import {
   getGroupPosition,
   GroupItem,
   List,
+  ListHeader,
   matchesSearch,
+  NoMatches,
   QueryView,
 } from '../../../components';
 import {
@@ -18,8 +20,6 @@ import { useSyncNow } from '../../../hooks/useSyncNow';
 import type { AreaSummary } from '../../../storage/queries/areas';
 import type { PropertyDetail } from '../../../storage/queries/properties';
 import { RecurringDefectList } from '../../insights/RecurringDefectList';
-import { ListHeader } from '../shared/ListHeader';
-import { NoMatches } from '../shared/NoMatches';
 import { HistoryFooter } from './HistoryFooter';
 import { AreaRow, InspectionRow } from './rows';
 

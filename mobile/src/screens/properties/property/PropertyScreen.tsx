@@ -2,14 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FilterChips, Row, Screen, SearchField } from '../../../components';
+import {
+  AdministrationNotice,
+  Button,
+  FilterChips,
+  Row,
+  Screen,
+  SearchField,
+} from '../../../components';
 import { useAreaSummaries, usePropertyDetail } from '../../../hooks/properties/usePropertyQueries';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import type { RootScreenProps } from '../../../navigation/types';
 import type { PropertyDetail } from '../../../storage/queries/properties';
 import { spacing } from '../../../theme';
 import { ComplianceTrendCard } from '../../insights/ComplianceTrendCard';
-import { AdministrationNotice } from '../shared/AdministrationNotice';
 import { RecordScreen } from '../shared/RecordScreen';
 import { NewAreaSheet } from './NewAreaSheet';
 import { PropertyHeader } from './PropertyHeader';

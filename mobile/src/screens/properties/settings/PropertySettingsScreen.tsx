@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteProperty } from '../../../api/properties';
 import {
+  AdministrationNotice,
   Header,
   IconRow,
   ListGroup,
@@ -17,7 +18,6 @@ import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import type { RootScreenProps } from '../../../navigation/types';
 import type { PropertyDetail } from '../../../storage/queries/properties';
 import type { PropertySettingsAction } from '../routes';
-import { AdministrationNotice } from '../shared/AdministrationNotice';
 import { RecordScreen } from '../shared/RecordScreen';
 import { useDeletion } from '../shared/useDeletion';
 import { DefaultForemanRow } from './DefaultForemanRow';

@@ -4,12 +4,11 @@ import { AccessibilityInfo } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { getGroupPosition, List, type MenuItem } from '../../../components';
+import { getGroupPosition, List, ListHeader, type MenuItem } from '../../../components';
 import { ScreenLayoutContext } from '../../../components/Screen';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
 import { spacing } from '../../../theme';
-import { ListHeader } from './ListHeader';
 import { SortableRow } from './SortableRow';
 
 /** Dragging needs every row mounted. A longer list is virtualized, and sorted by its row menus. */

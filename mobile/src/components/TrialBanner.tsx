@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components';
-import { useMember } from '../../hooks/useMember';
-import { useTrial } from '../../hooks/useTrial';
+import { useMember } from '../hooks/useMember';
+import { useTrial } from '../hooks/useTrial';
+import { Banner } from './Banner';
 
 const REMINDER_DAYS = 3;
 

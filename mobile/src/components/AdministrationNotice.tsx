@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../../components';
-import { useIsReadOnly } from '../../../hooks/useIsReadOnly';
-import { useSyncState } from '../../../hooks/useSyncState';
-import { TrialBanner } from '../../settings/TrialBanner';
+import { useIsReadOnly } from '../hooks/useIsReadOnly';
+import { useSyncState } from '../hooks/useSyncState';
+import { Banner } from './Banner';
+import { TrialBanner } from './TrialBanner';
 
 /** Says why changes cannot be saved. Renders nothing while they can. */
 export function AdministrationNotice(): ReactElement | null {
-  const { t } = useTranslation('properties');
+  const { t } = useTranslation('common');
   const isOnline = useSyncState((state) => state.isOnline);
   const isReadOnly = useIsReadOnly();
   if (isReadOnly) return <TrialBanner />;
   if (isOnline) return null;
-  return <Banner tone="warning" icon="cloud-off-outline" message={t('offline')} />;
+  return <Banner tone="warning" icon="cloud-off-outline" message={t('editingOffline')} />;
 }
