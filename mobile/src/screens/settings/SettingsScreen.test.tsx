@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../../test/render';
 import { Refusal } from '../../../../test/server/memoryServer';
 import { buildForeman, buildMember, buildTask } from '../../../../test/server/rows';
+import { openEngine } from '../../../../test/server/seededEngine';
 
 const renderSettings = (options = {}) => renderApp({ route: 'Settings', ...options });
 
@@ -140,6 +141,24 @@ test('the sign-out warning counts unsent work', async () => {
   fireEvent.press(await screen.findByLabelText('More'));
   await screen.findByText('1 item not sent');
   fireEvent.press(screen.getByText('Settings'));
+  fireEvent.press(await screen.findByText('Sign out'));
+
+  expect(await screen.findByText('1 item has not been sent')).toBeOnTheScreen();
+});
+
+test('the sign-out warning counts work that the server rejected', async () => {
+  await renderApp({
+    route: 'Settings',
+    async prepare({ server, adapters }) {
+      server.answerChange = () => ({ status: 'rejected', code: 'not_found' });
+      const phone = await openEngine(server, adapters);
+      await phone.commands.approveTask(buildTask({ status: 'inReview' }));
+      await phone.sync();
+      await phone.close();
+    },
+  });
+  await screen.findByLabelText('Sync: needs your attention', { includeHiddenElements: true });
+
   fireEvent.press(await screen.findByText('Sign out'));
 
   expect(await screen.findByText('1 item has not been sent')).toBeOnTheScreen();
