@@ -121,7 +121,8 @@ test('a pull leaves the note being typed and the scroll position alone', async (
   await page.mouse.wheel(0, 900);
   const toggle = page.getByLabel('Point 20: Deficient');
   await toggle.click();
-  await page.getByLabel('Note', { exact: true }).pressSequentially('Behind the ');
+  await page.getByLabel('Note', { exact: true }).click();
+  await page.keyboard.type('Behind the ');
   const expectedBox = await toggle.boundingBox();
 
   await rateSatisfactory(other.page, 'Point 1');

@@ -49,9 +49,13 @@ export async function dragRow(page: Page, label: string, targetLabel: string): P
   const target = (await targetRow.boundingBox())!;
   const handleX = row.x + row.width + 26;
   await page.mouse.move(handleX, row.y + row.height / 2);
-  await page.mouse.down();
-  // The gesture activates in a timer, and is cancelled by a movement before that.
-  await expect.poll(() => isDimmed(targetRow)).toBe(true);
+  // The list ignores a press until it has measured its rows. The gesture then activates in a timer,
+  // and is cancelled by a movement before that.
+  await expect(async () => {
+    await page.mouse.up();
+    await page.mouse.down();
+    await expect.poll(() => isDimmed(targetRow), { timeout: 3000 }).toBe(true);
+  }).toPass({ timeout: 20_000 });
   await page.mouse.move(handleX, target.y + target.height / 2, { steps: 20 });
   await expect.poll(async () => (await targetRow.boundingBox())!.y).not.toBe(target.y);
   await page.mouse.up();
