@@ -20,8 +20,6 @@ def create_database_engine(database_url: str) -> Engine:
             "connect_timeout": 5,
             # Milliseconds. Ends a connection whose server has vanished, as in a failover.
             "tcp_user_timeout": 30_000,
-            # Companies differ too much in size for one cached plan to suit all of them.
-            "prepare_threshold": None,
         },
     )
 

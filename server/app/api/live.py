@@ -67,14 +67,17 @@ async def wait_for_disconnect(websocket: WebSocket) -> None:
 async def send_revisions(websocket: WebSocket, caller: Caller) -> None:
     listener: RevisionListener = websocket.app.state.revision_listener
     context = await run_in_threadpool(load_context, caller)
-    with listener.subscribe(context.member) as changed:
+    with listener.subscribe(context.member) as subscription:
         while True:
-            changed.clear()
-            # Loading the context also ends the stream of a deactivated member.
-            context = await run_in_threadpool(load_context, caller)
-            await websocket.send_json({"revision": context.company.revision})
+            subscription.changed.clear()
+            revision = subscription.revision
+            if subscription.needs_session_check:
+                subscription.needs_session_check = False
+                # Raises for a deactivated member, which ends the stream.
+                revision = (await run_in_threadpool(load_context, caller)).company.revision
+            await websocket.send_json({"revision": revision})
             await asyncio.sleep(MESSAGE_INTERVAL_SECONDS)
-            await changed.wait()
+            await subscription.changed.wait()
 
 
 def load_context(caller: Caller) -> Context:

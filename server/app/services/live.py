@@ -22,6 +22,9 @@ RECONNECT_DELAY_SECONDS = 1
 @dataclass(eq=False)
 class Subscription:
     member: Member
+    revision: int = 0
+    # Only a company-wide revision, not a push, can end a member's session.
+    needs_session_check: bool = True
     changed: asyncio.Event = field(default_factory=asyncio.Event)
 
 
@@ -41,13 +44,13 @@ class RevisionListener:
                 await task
 
     @contextmanager
-    def subscribe(self, member: Member) -> Iterator[asyncio.Event]:
-        """The event is set whenever a revision may concern `member`."""
+    def subscribe(self, member: Member) -> Iterator[Subscription]:
+        """`changed` is set whenever a revision may concern `member`."""
         subscription = Subscription(member)
         subscriptions = self._subscriptions[str(member.company_id)]
         subscriptions.add(subscription)
         try:
-            yield subscription.changed
+            yield subscription
         finally:
             subscriptions.remove(subscription)
 
@@ -65,13 +68,19 @@ class RevisionListener:
             await connection.execute(f"LISTEN {NOTIFY_CHANNEL}")
             # Notifications sent while this process was not listening are lost.
             for company_id in self._subscriptions:
-                self.notify_subscribers(company_id, None)
+                self.notify_subscribers(company_id, 0, None)
             async for notification in connection.notifies():
                 payload = json.loads(notification.payload)
-                self.notify_subscribers(payload["companyId"], payload["memberIds"])
+                self.notify_subscribers(
+                    payload["companyId"], payload["revision"], payload["memberIds"]
+                )
 
-    def notify_subscribers(self, company_id: str, member_ids: list[str] | None) -> None:
+    def notify_subscribers(
+        self, company_id: str, revision: int, member_ids: list[str] | None
+    ) -> None:
         for subscription in self._subscriptions.get(company_id, ()):
             member = subscription.member
             if member_ids is None or member.role is Role.ADMIN or str(member.id) in member_ids:
+                subscription.revision = revision
+                subscription.needs_session_check |= member_ids is None
                 subscription.changed.set()

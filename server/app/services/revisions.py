@@ -4,7 +4,7 @@ import json
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import event, func
+from sqlalchemy import bindparam, event, func
 from sqlmodel import Session, col, select, update
 
 from app.errors import ApiError, ErrorCode
@@ -17,6 +17,15 @@ NOTIFY_CHANNEL = "reinblick_revision"
 # Keeps the NOTIFY payload below PostgreSQL's limit of 8000 bytes.
 MAX_AUDIENCE_SIZE = 150
 
+INCREMENT_REVISION = (
+    update(Company)
+    .where(col(Company.id) == bindparam("company_id"))
+    .values(revision=Company.revision + 1)
+    .returning(Company)
+    .execution_options(populate_existing=True)
+)
+NOTIFY = select(func.pg_notify(NOTIFY_CHANNEL, bindparam("payload")))
+
 
 def increment_revision(session: Session, company_id: UUID) -> Company:
     """Lock the company until the transaction ends and open its next revision.
@@ -24,13 +33,7 @@ def increment_revision(session: Session, company_id: UUID) -> Company:
     Writers of one company queue on this lock, so revisions become visible in order and a pull
     cannot miss a row. Call it before reading the rows to be changed, and do no slow work after it.
     """
-    statement = (
-        update(Company)
-        .where(col(Company.id) == company_id)
-        .values(revision=Company.revision + 1)
-        .returning(Company)
-    )
-    company: Company | None = session.scalar(statement)
+    company: Company | None = session.scalar(INCREMENT_REVISION, {"company_id": company_id})
     if company is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, f"company {company_id} does not exist")
     session.info[company_id] = company.revision
@@ -42,8 +45,12 @@ def announce_revision(
 ) -> None:
     """On commit, tell the administrators and the members in `audience` (None: all) to pull."""
     is_limited = audience is not None and len(audience) <= MAX_AUDIENCE_SIZE
-    payload = {"companyId": company.id, "memberIds": list(audience or ()) if is_limited else None}
-    session.exec(select(func.pg_notify(NOTIFY_CHANNEL, json.dumps(payload, default=str))))
+    payload = {
+        "companyId": company.id,
+        "revision": company.revision,
+        "memberIds": list(audience or ()) if is_limited else None,
+    }
+    session.connection().execute(NOTIFY, {"payload": json.dumps(payload, default=str)})
 
 
 def begin_write(session: Session, company_id: UUID) -> Company:

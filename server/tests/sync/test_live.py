@@ -61,7 +61,7 @@ def test_member_outside_the_audience_is_not_notified(company):
     listener = RevisionListener("unused")
     member = Member(company_id=company.id, role=Role.FOREMAN)
 
-    with listener.subscribe(member) as changed:
-        listener.notify_subscribers(str(company.id), [])
+    with listener.subscribe(member) as subscription:
+        listener.notify_subscribers(str(company.id), 1, [])
 
-    assert not changed.is_set()
+    assert not subscription.changed.is_set()

@@ -93,8 +93,8 @@ def load_media(
         keys += [inspection.manager_signature_key, inspection.contact_signature_key]
     for task in tasks:
         keys += [*task.photo_keys, *task.done_photo_keys]
-    statement = select(Media).where(filter_any(Media.id, filter(None, keys)))
-    return {media.id: media for media in session.exec(statement)}
+    statement = select(Media).where(filter_any(Media.id, "keys"))
+    return {media.id: media for media in session.exec(statement, params={"keys": keys})}
 
 
 def create_image(media: Media, marks: Sequence[Any] = ()) -> ReportImage:

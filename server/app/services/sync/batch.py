@@ -1,11 +1,11 @@
 """The rows that one push works on, loaded with a fixed number of queries."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, and_, any_, literal, or_
+from sqlalchemy import ColumnElement, Uuid, and_, any_, bindparam, or_
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col, select
 
@@ -18,9 +18,28 @@ from app.services.context import Context
 from app.services.sync.rating_buffer import RatingBuffer
 
 
-def filter_any(column: Any, ids: Iterable[UUID]) -> ColumnElement[bool]:
-    """Like IN, but with one array parameter, so the statement is compiled and planned once."""
-    return col(column) == any_(literal(list(ids), ARRAY(Uuid)))
+def filter_any(column: Any, parameter_name: str) -> ColumnElement[bool]:
+    """Like IN, but with one array parameter, so that the statement is built only once."""
+    return col(column) == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
+
+
+SELECT_ALIASES = select(InspectionAlias.id, InspectionAlias.inspection_id).where(
+    filter_any(InspectionAlias.id, "inspection_ids")
+)
+SELECT_NAMED_OR_JOINABLE_INSPECTIONS = select(Inspection).where(
+    or_(
+        filter_any(Inspection.id, "inspection_ids"),
+        and_(
+            filter_any(Inspection.area_id, "area_ids"),
+            col(Inspection.status) == InspectionStatus.IN_PROGRESS,
+        ),
+    )
+)
+SELECT_AREAS = (
+    select(Area, Property)
+    .join(Property)
+    .where(filter_any(Area.id, "area_ids"), Area.company_id == bindparam("company_id"))
+)
 
 
 class Batch:
@@ -42,24 +61,14 @@ class Batch:
         area_ids = {
             c.area_id for c in changes if isinstance(c, StartInspection | CompleteInspection)
         }
-        aliases = select(InspectionAlias.id, InspectionAlias.inspection_id).where(
-            filter_any(InspectionAlias.id, inspection_ids)
-        )
-        self._aliases = dict(session.exec(aliases).all())
-        is_named = filter_any(Inspection.id, inspection_ids.union(self._aliases.values()))
-        is_joinable = and_(
-            filter_any(Inspection.area_id, area_ids),
-            col(Inspection.status) == InspectionStatus.IN_PROGRESS,
-        )
-        inspections = session.exec(select(Inspection).where(or_(is_named, is_joinable)))
+        ids = {"inspection_ids": list(inspection_ids), "area_ids": list(area_ids)}
+        self._aliases = dict(session.exec(SELECT_ALIASES, params=ids).all())
+        ids["inspection_ids"] += self._aliases.values()
+        inspections = session.exec(SELECT_NAMED_OR_JOINABLE_INSPECTIONS, params=ids)
         self._inspections = {inspection.id: inspection for inspection in inspections}
-        area_ids.update(inspection.area_id for inspection in self._inspections.values())
-        areas = (
-            select(Area, Property)
-            .join(Property)
-            .where(filter_any(Area.id, area_ids), Area.company_id == self.context.company.id)
-        )
-        for area, property_ in session.exec(areas):
+        ids["area_ids"] += [inspection.area_id for inspection in self._inspections.values()]
+        area_parameters = {**ids, "company_id": self.context.company.id}
+        for area, property_ in session.exec(SELECT_AREAS, params=area_parameters):
             if access.can_manage_property(self.context.member, property_):
                 self._areas[area.id] = area
                 self._properties[property_.id] = property_

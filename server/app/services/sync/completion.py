@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlmodel import select
+from sqlmodel import col, select
 
 from app.models.enums import InspectionStatus, RatingResult
 from app.models.inspection import Inspection, Rating
@@ -16,7 +16,7 @@ from app.schemas.changes import CompleteInspection
 from app.services.calendar import get_berlin_month
 from app.services.context import Context
 from app.services.media import link_media
-from app.services.sync.batch import Batch, filter_any
+from app.services.sync.batch import Batch
 from app.services.sync.inspections import build_checklist, build_inspection, get_rating_columns
 from app.services.tasks import create_tasks
 
@@ -141,7 +141,7 @@ def update_recent_notes(context: Context, area: Area, defects: Sequence[Rating])
     if not note_by_point_id:
         return
     statement = select(InspectionPoint).where(
-        InspectionPoint.area_id == area.id, filter_any(InspectionPoint.id, note_by_point_id)
+        InspectionPoint.area_id == area.id, col(InspectionPoint.id).in_(note_by_point_id)
     )
     for point in context.session.exec(statement):
         notes = dict.fromkeys([note_by_point_id[point.id], *point.recent_notes])

@@ -28,6 +28,16 @@ from app.services.sync.visibility import COMPANY_ID, filter_by_role, filter_full
 
 PAGE_SIZE = 5000
 
+# Most pulls concern two or three tables. This one query spares them a query on each of the others.
+SELECT_CHANGED_ENTITIES = select(
+    *(
+        select(func.max(entity.model.revision) > bindparam("since", type_=BigInteger))
+        .where(col(entity.model.company_id) == COMPANY_ID)
+        .scalar_subquery()
+        for entity in ENTITIES
+    )
+)
+
 
 def render_page(context: Context, since: str | None) -> str:
     """The JSON of a `PullResponse`.
@@ -72,15 +82,17 @@ def load_page(
         "member_id": context.member.id,
         "month_start": get_month_start(get_berlin_month(context.now)),
     }
+    connection = context.session.connection()
+    has_changed = connection.execute(SELECT_CHANGED_ENTITIES, parameters | {"since": since}).one()
     position, row_limit = start, PAGE_SIZE
     for index, entity in enumerate(ENTITIES[start.entity_index :], start.entity_index):
         if index > start.entity_index:
             position = PagePosition(until=start.until, entity_index=index, after_revision=since)
         statement = build_statement(entity, context.member.role, is_full_load=since == 0)
-        if statement is None:
+        if statement is None or not has_changed[index]:
             continue
         values = parameters | vars(position) | {"row_limit": row_limit}
-        page = context.session.connection().execute(statement, values).one()
+        page = connection.execute(statement, values).one()
         rows_by_name[entity.name] = page.rows or ""
         row_limit -= page.row_count
         if row_limit == 0:

@@ -4,13 +4,12 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic import TypeAdapter
+from pydantic_core import to_json
 from sqlalchemy import text
-from sqlmodel import select
 
 from app.errors import ApiError, ErrorCode
 from app.models.enums import MANAGER_ROLES, CompanyStatus
 from app.models.property import Property
-from app.models.sync import ProcessedChange
 from app.schemas.changes import (
     Change,
     ChangeResult,
@@ -28,7 +27,7 @@ from app.services import access, tasks
 from app.services.context import Context
 from app.services.revisions import announce_revision
 from app.services.sync import inspections
-from app.services.sync.batch import Batch, filter_any
+from app.services.sync.batch import Batch
 from app.services.sync.completion import complete_inspection
 
 # These can succeed later, so their results are not stored.
@@ -38,6 +37,14 @@ DEFERRING_CODES = {
     ErrorCode.EARLIER_CHANGE_DEFERRED,
 }
 RESULT_LIST = TypeAdapter(list[ChangeResult])
+# LIMIT forces one index probe per id. With stale statistics, a join scans all of the member's rows.
+SELECT_RESULTS = text("""
+    SELECT stored.result FROM json_array_elements_text(CAST(:change_ids AS json)) AS pushed_id,
+    LATERAL (
+        SELECT result FROM processed_change
+        WHERE member_id = :member_id AND change_id = CAST(pushed_id AS uuid) LIMIT 1
+    ) AS stored
+""")
 INSERT_RESULTS = text("""
     INSERT INTO processed_change (member_id, change_id, result)
     SELECT :member_id, CAST(result ->> 'id' AS uuid), result
@@ -131,11 +138,10 @@ def apply_task_change(batch: Batch, change: TaskChange) -> None:
 def load_stored_results(
     context: Context, changes: Sequence[Change | InvalidChange]
 ) -> dict[UUID, ChangeResult]:
-    statement = select(ProcessedChange.result).where(
-        ProcessedChange.member_id == context.member.id,
-        filter_any(ProcessedChange.change_id, (change.id for change in changes)),
-    )
-    results = RESULT_LIST.validate_python(context.session.exec(statement).all())
+    change_ids = to_json([change.id for change in changes]).decode()
+    parameters = {"member_id": context.member.id, "change_ids": change_ids}
+    rows = context.session.connection().scalars(SELECT_RESULTS, parameters).all()
+    results = RESULT_LIST.validate_python(rows)
     return {result.id: result for result in results}
 
 
