@@ -11,7 +11,7 @@ from app.clock import get_system_time
 from app.database import migrate_database
 from app.errors import ApiError
 from app.jobs.monthly_reports import run_month
-from app.jobs.worker import run_worker
+from app.jobs.worker import lower_process_priority, run_worker
 from app.logs import configure_logging
 from app.production import create_resources
 from app.schemas.base import Month
@@ -63,6 +63,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, processes: int = 1) -> 
 @cli.command("worker")
 def start_worker() -> None:
     """Send reports and morning e-mails, and run the maintenance jobs."""
+    lower_process_priority()
     run_worker(create_resources())
 
 

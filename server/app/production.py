@@ -1,5 +1,6 @@
 """The production entry point: real adapters, configured from the environment."""
 
+import gc
 import sys
 
 from fastapi import FastAPI
@@ -13,9 +14,15 @@ from app.main import create_app
 from app.resources import Resources
 from app.settings import ProductionSettings, S3Settings, SmtpSettings, load_settings
 
-# While one thread renders a PDF or a workbook, other requests wait this long for the interpreter
-# after each of their queries. Python's default is 5 ms.
-THREAD_SWITCH_SECONDS = 0.001
+
+def tune_interpreter() -> None:
+    """Shorten the pauses of an API process. Call it once the application is loaded."""
+    # While one thread renders a PDF or a workbook, other requests wait this long for the
+    # interpreter after each of their queries. Python's default is 5 ms.
+    sys.setswitchinterval(0.001)
+    # A full collection would otherwise traverse every loaded module, for over 100 ms.
+    gc.freeze()
+    gc.set_threshold(20_000)
 
 
 def create_resources() -> Resources:
@@ -33,6 +40,7 @@ def create_resources() -> Resources:
 def create_production_app() -> FastAPI:
     """Uvicorn calls this once in each API process."""
     configure_logging()
-    sys.setswitchinterval(THREAD_SWITCH_SECONDS)
     resources = create_resources()
-    return create_app(resources.settings, resources.mailer, resources.media_store, resources.clock)
+    app = create_app(resources.settings, resources.mailer, resources.media_store, resources.clock)
+    tune_interpreter()
+    return app

@@ -5,13 +5,12 @@ Prints its URL as the first line of standard output once the port accepts connec
 
 import shutil
 import socket
-import sys
 from email.message import EmailMessage
 
 import typer
 import uvicorn
 
-from app.production import THREAD_SWITCH_SECONDS
+from app.production import tune_interpreter
 from dev.application import create_dev_app, exit_on_sigterm, get_media_directory, prepare_database
 from dev.control_routes import AdjustableClock, create_control_router
 from dev.databases import drop_database
@@ -29,6 +28,8 @@ def serve_api(database_url: str, port: int) -> None:
         public_url = f"http://{LOOPBACK_HOST}:{listener.getsockname()[1]}"
         app = create_dev_app(create_dev_settings(database_url, public_url), smtp_settings, clock)
         app.include_router(create_control_router(clock, messages))
+        # As in production, since the benchmarks use this server.
+        tune_interpreter()
         print(public_url, flush=True)
         config = uvicorn.Config(
             app, log_level="warning", timeout_keep_alive=600, timeout_graceful_shutdown=2
@@ -39,8 +40,6 @@ def serve_api(database_url: str, port: int) -> None:
 def run_test_server(database_name: str, port: int = 0, keep_data: bool = False) -> None:
     """Port 0 picks a free port. The database and its media are erased on exit unless kept."""
     exit_on_sigterm()
-    # As in production, since the benchmarks use this server.
-    sys.setswitchinterval(THREAD_SWITCH_SECONDS)
     database_url = prepare_database(database_name)
     try:
         serve_api(database_url, port)

@@ -1,7 +1,10 @@
 """The worker process. The scheduler only triggers: what is due is decided from the database."""
 
 import logging
+import os
+import sys
 from collections.abc import Callable
+from contextlib import suppress
 
 from apscheduler.schedulers.blocking import BlockingScheduler  # type: ignore[import-untyped]
 from apscheduler.triggers.cron import CronTrigger  # type: ignore[import-untyped]
@@ -31,6 +34,14 @@ TRIGGER_BY_JOB: dict[Callable[[Resources], None], CronTrigger] = {
     erase_replaced_versions: NIGHTLY,
     run_cleanup: NIGHTLY,
 }
+
+
+def lower_process_priority() -> None:
+    """Reports can wait and phones cannot, so on a shared host the API gets the CPU first."""
+    if sys.platform == "linux":
+        # Some container runtimes refuse the call, and the worker runs correctly without it.
+        with suppress(OSError):
+            os.sched_setscheduler(0, os.SCHED_IDLE, os.sched_param(0))
 
 
 def run_due_jobs(resources: Resources) -> None:

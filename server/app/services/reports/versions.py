@@ -11,11 +11,12 @@ from sqlmodel import Session, col, delete, select
 
 from app.errors import ApiError, ErrorCode
 from app.models.enums import ReportStatus
+from app.models.property import Property
 from app.models.report import MonthlyReport, ReportVersion
 from app.resources import Resources
 from app.services import access
 from app.services.context import Context
-from app.services.revisions import begin_write
+from app.services.revisions import announce_revision, increment_revision
 from app.settings import Settings
 
 VIEWER_TOKEN_BYTES = 32
@@ -102,8 +103,11 @@ def update_report(
 ) -> Iterator[tuple[Session, MonthlyReport | None]]:
     """Take the company lock. The report is None if a resend has replaced `version` meanwhile."""
     with resources.begin_transaction() as session:
-        begin_write(session, version.company_id)
+        company = increment_revision(session, version.company_id)
         report = session.get_one(MonthlyReport, version.report_id)
+        # On the 1st this runs for every property, so it must not make all phones pull each time.
+        audience = session.get_one(Property, report.property_id).site_manager_ids
+        announce_revision(session, company, audience)
         yield session, report if report.version_id == version.id else None
 
 
