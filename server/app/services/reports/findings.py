@@ -22,8 +22,8 @@ from app.schemas.report_data import (
     ReportRating,
     ReportSignature,
 )
+from app.services.array_filter import filter_any
 from app.services.compliance import compute_compliance_rate
-from app.services.sync.batch import filter_any
 
 MediaByKey = dict[UUID, Media]
 

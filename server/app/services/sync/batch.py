@@ -2,11 +2,9 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, and_, any_, bindparam, or_
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import and_, bindparam, or_
 from sqlmodel import col, select
 
 from app.models.enums import InspectionStatus
@@ -14,14 +12,9 @@ from app.models.inspection import Inspection, InspectionAlias
 from app.models.property import Area, Property
 from app.schemas.changes import CompleteInspection, InspectionChange, StartInspection
 from app.services import access
+from app.services.array_filter import filter_any
 from app.services.context import Context
 from app.services.sync.rating_buffer import RatingBuffer
-
-
-def filter_any(column: Any, parameter_name: str) -> ColumnElement[bool]:
-    """Like IN, but with one array parameter, so that the statement is built only once."""
-    return col(column) == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
-
 
 SELECT_ALIASES = select(InspectionAlias.id, InspectionAlias.inspection_id).where(
     filter_any(InspectionAlias.id, "inspection_ids")
